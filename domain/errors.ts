@@ -1,0 +1,73 @@
+export const ERROR_CODES = [
+  // Typed numbers
+  'numberRequired',
+  'numberInvalid',
+  'numberAmbiguous',
+  'tooManyDecimals',
+  // Limits
+  'nameTooLong',
+  'descriptionTooLong',
+  'notesTooLong',
+  'prefixTooLong',
+  'tooManyItems',
+  'tooManyPhotos',
+  'quantityTooLarge',
+  'amountTooLarge',
+  'percentTooLarge',
+  'seqOutOfRange',
+  'termDaysOutOfRange',
+  'imageTooLarge',
+  // Fields
+  'nameRequired',
+  'businessNameRequired',
+  'clientRequired',
+  'descriptionRequired',
+  'itemRequired',
+  'quantityNotPositive',
+  'totalNotPositive',
+  'discountAboveSubtotal',
+  'dateInvalid',
+  'dateBeforeIssueDate',
+  'endDateBeforeStartDate',
+  'emailInvalid',
+  'taxIdInvalid',
+  'pixKeyInvalid',
+  'pixCityRequired',
+  'ibanInvalid',
+  'bicInvalid',
+  // Stored records
+  'numberAlreadyUsed',
+  'paymentAboveBalance',
+  'totalBelowAmountPaid',
+  'clientSharedByGroup',
+  'clientHasDocuments',
+  'priceListEntryExists',
+  'actionUnavailable',
+  'recordNotFound',
+  // I/O
+  'saveFailed',
+  'pdfFailed',
+  'shareFailed',
+  'shareUnavailable',
+  'imageFailed',
+  'contactFailed',
+  'linkFailed',
+] as const;
+
+export type ErrorCode = (typeof ERROR_CODES)[number];
+
+/** An expected failure. `code` selects the text that the user sees; `message` is for developers. */
+export class AppError extends Error {
+  readonly code: ErrorCode;
+
+  constructor(code: ErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'AppError';
+    this.code = code;
+  }
+}
+
+/** Schemas use an ErrorCode as the message of each rule that a user can break. */
+export function isErrorCode(text: string | undefined): text is ErrorCode {
+  return ERROR_CODES.some((code) => code === text);
+}
