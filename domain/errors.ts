@@ -52,6 +52,16 @@ export const ERROR_CODES = [
   'imageFailed',
   'contactFailed',
   'linkFailed',
+  'copyFailed',
+  // Backups
+  'backupFailed',
+  'backupTooLarge',
+  'backupUnrecognized',
+  'backupTruncated',
+  'backupMalformed',
+  'backupFromNewerVersion',
+  'restoreFailed',
+  'cancelled',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];
@@ -70,4 +80,17 @@ export class AppError extends Error {
 /** Schemas use an ErrorCode as the message of each rule that a user can break. */
 export function isErrorCode(text: string | undefined): text is ErrorCode {
   return ERROR_CODES.some((code) => code === text);
+}
+
+/** Gives `code` to any unexpected error of `task`; an AppError keeps its own. */
+export async function runWithErrorCode<Result>(
+  code: ErrorCode,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await task();
+  } catch (error) {
+    if (error instanceof AppError) throw error;
+    throw new AppError(code, `${code}: ${String(error)}`, { cause: error });
+  }
 }

@@ -34,6 +34,13 @@ export const taxRateSchema = z.object({
 });
 export type TaxRate = z.infer<typeof taxRateSchema>;
 
+export const taxRateSettingSchema = taxRateSchema.extend({ id: idSchema });
+export type TaxRateSetting = z.infer<typeof taxRateSettingSchema>;
+
+export function extractTaxRate({ name, percentThousandths }: TaxRateSetting): TaxRate {
+  return { name, percentThousandths };
+}
+
 export const STYLE_NAMES = ['classic', 'modern', 'minimal'] as const;
 export type StyleName = (typeof STYLE_NAMES)[number];
 
@@ -58,7 +65,7 @@ export const settingsSchema = z.object({
   invoiceDueDays: termDaysSchema,
   defaultNotes: z.object({ quote: notesSchema, invoice: notesSchema, receipt: notesSchema }),
   paymentInstructions: paymentInstructionsSchema,
-  taxRates: z.array(taxRateSchema.extend({ id: idSchema })),
+  taxRates: z.array(taxRateSettingSchema),
   defaultTaxRateId: idSchema.nullable(),
   pricesIncludeTax: z.boolean(),
   documentStyle: documentStyleSchema,

@@ -1,0 +1,81 @@
+import { itemContentSchema, type ItemContent } from './document';
+import { isErrorCode, type ErrorCode } from './errors';
+import type { Locale } from './locale';
+import {
+  formatNumberInput,
+  getMoneyRule,
+  getNumberRule,
+  parseNumberInput,
+  parseOptionalNumberInput,
+} from './numberInput';
+import { MAX_AMOUNT_CENTS } from './limits';
+import { calculateLineTotal } from './money';
+import { extractTaxRate, type Settings, type TaxRate } from './settings';
+
+/** A line item with its numbers as the user typed them. */
+export interface ItemForm extends Omit<ItemContent, 'quantityThousandths' | 'unitPriceCents'> {
+  /** The key of the editor row that the form replaces or adds. */
+  key: string;
+  quantityText: string;
+  unitPriceText: string;
+}
+
+export type ItemFormErrors = Partial<Record<'description' | 'quantity' | 'unit' | 'unitPrice', ErrorCode>>;
+
+interface MoneyFormat {
+  currency: string;
+  decimalSeparator: Locale['decimalSeparator'];
+}
+
+export function getDefaultTaxRate({ taxRates, defaultTaxRateId }: Settings): TaxRate | null {
+  const rate = taxRates.find(({ id }) => id === defaultTaxRateId);
+  return rate ? extractTaxRate(rate) : null;
+}
+
+export function createBlankItemForm(key: string, taxRate: TaxRate | null): ItemForm {
+  return { key, description: '', quantityText: '1', unit: '', unitPriceText: '', taxRate, category: null };
+}
+
+export function createItemForm(
+  item: ItemContent & { key: string },
+  { currency, decimalSeparator }: MoneyFormat,
+): ItemForm {
+  const { quantityThousandths, unitPriceCents, ...fields } = item;
+  return {
+    ...fields,
+    quantityText: formatNumberInput(quantityThousandths, getNumberRule('quantity', decimalSeparator)),
+    unitPriceText: formatNumberInput(unitPriceCents, getMoneyRule(currency, decimalSeparator)),
+  };
+}
+
+export function isItemFormBlank({ description, unitPriceText }: ItemForm): boolean {
+  return description.trim() === '' && unitPriceText.trim() === '';
+}
+
+/** `item` is set when the form has no errors. */
+export function parseItemForm(
+  form: ItemForm,
+  { currency, decimalSeparator }: MoneyFormat,
+): { item?: ItemContent; errors: ItemFormErrors } {
+  const quantity = parseNumberInput(form.quantityText, getNumberRule('quantity', decimalSeparator));
+  const unitPrice = parseOptionalNumberInput(form.unitPriceText, getMoneyRule(currency, decimalSeparator));
+  const result = itemContentSchema.safeParse({
+    ...form,
+    quantityThousandths: quantity.value,
+    unitPriceCents: unitPrice.value,
+  });
+
+  if (result.success) {
+    const isTooLarge = calculateLineTotal(result.data) > MAX_AMOUNT_CENTS;
+    return isTooLarge ? { errors: { unitPrice: 'amountTooLarge' } } : { item: result.data, errors: {} };
+  }
+  const { description, unit } = result.error.flatten().fieldErrors;
+  return {
+    errors: {
+      description: description?.find(isErrorCode),
+      quantity: quantity.errorCode,
+      unit: unit?.find(isErrorCode),
+      unitPrice: unitPrice.errorCode,
+    },
+  };
+}
