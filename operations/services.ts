@@ -5,7 +5,7 @@ import type { Address } from '@/domain/party';
 import type { Repository } from './repository';
 
 export interface FileWriter {
-  writeText(text: string): void;
+  writeBytes(bytes: Uint8Array): void;
   close(): void;
 }
 
@@ -29,7 +29,7 @@ export interface FileStore {
   getFileInfo(path: string): FileInfo | null;
   /** Returns the paths of the direct children, or an empty array when the directory is missing. */
   listDirectory(path: string): string[];
-  readText(path: string): Promise<string>;
+  readText(path: string): string;
   readBase64(path: string): Promise<string>;
   writeText(path: string, text: string): void;
   writeBase64(path: string, base64: string): void;
@@ -40,6 +40,8 @@ export interface FileStore {
   deleteFile(path: string): void;
   /** Deletes recursively; does nothing when the directory is missing. */
   deleteDirectory(path: string): void;
+  /** Deletes the temporary files that the pickers and the printer left in the cache directory. */
+  clearCache(): void;
   /** Returns a URI that an Image component can display. */
   getUri(path: string): string;
 }
@@ -88,7 +90,6 @@ export interface PickedContact {
 }
 
 export interface PickedFile {
-  name: string;
   sizeBytes: number;
   openReader(): FileReader;
   /** Deletes the temporary copy that the picker made; the user's file stays. */
