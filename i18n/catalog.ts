@@ -9,3 +9,8 @@ export function defineCatalog<Messages>(
 ): Catalog<Messages> {
   return catalog;
 }
+
+/** All three languages use the singular for exactly 1. Hermes has no Intl.PluralRules. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

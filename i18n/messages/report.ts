@@ -1,0 +1,55 @@
+import { defineCatalog } from '../catalog';
+
+export const reportMessages = defineCatalog({
+  en: {
+    title: 'Report',
+    createdOn: 'Created',
+    totals: 'Totals',
+    documents: 'Documents',
+    receiptsByMethod: 'Receipts by payment method',
+    openInvoices: 'Open invoices',
+    noneInPeriod: 'None in this period.',
+    taxInvoiced: 'Tax on invoices',
+    scope:
+      'Amounts include tax. Quotes and invoices count on their issue date, receipts on their payment date. Drafts and cancelled or replaced documents are left out. Balances are those of the day this report was created.',
+    type: 'Type',
+    number: 'Number',
+    currency: 'Currency',
+    net: 'Net',
+    balance: 'Balance',
+  },
+  'pt-BR': {
+    title: 'Relatório',
+    createdOn: 'Gerado em',
+    totals: 'Totais',
+    documents: 'Documentos',
+    receiptsByMethod: 'Recibos por forma de pagamento',
+    openInvoices: 'Faturas em aberto',
+    noneInPeriod: 'Nada neste período.',
+    taxInvoiced: 'Imposto nas faturas',
+    scope:
+      'Os valores incluem impostos. Orçamentos e faturas contam pela data de emissão; recibos, pela data de pagamento. Rascunhos e documentos cancelados ou substituídos ficam de fora. Os saldos são os do dia em que este relatório foi gerado.',
+    type: 'Tipo',
+    number: 'Número',
+    currency: 'Moeda',
+    net: 'Sem imposto',
+    balance: 'Saldo',
+  },
+  es: {
+    title: 'Informe',
+    createdOn: 'Creado el',
+    totals: 'Totales',
+    documents: 'Documentos',
+    receiptsByMethod: 'Recibos por forma de pago',
+    openInvoices: 'Facturas pendientes',
+    noneInPeriod: 'Nada en este periodo.',
+    taxInvoiced: 'Impuesto en facturas',
+    scope:
+      'Los importes incluyen impuestos. Los presupuestos y las facturas cuentan por su fecha de emisión; los recibos, por su fecha de pago. Se excluyen los borradores y los documentos anulados o sustituidos. Los saldos son los del día en que se creó este informe.',
+    type: 'Tipo',
+    number: 'Número',
+    currency: 'Moneda',
+    net: 'Base',
+    balance: 'Saldo',
+  },
+});
