@@ -1,0 +1,50 @@
+import { DOCUMENT_TYPES } from '@/domain/document';
+import { DEFAULT_PREFIXES } from '@/domain/numbering';
+import { createEmptyParty } from '@/domain/party';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+
+import { getTimestamp } from './clock';
+import { EXPORT_DIRECTORY, IMAGE_DIRECTORY, PDF_DIRECTORY, STAGING_DIRECTORY } from './directories';
+import { runCleanup } from './fileCleanup';
+import type { PlatformServices, Services } from './services';
+
+/** Opens the database, and gives a fresh installation its default rows. */
+export async function openServices(platformServices: PlatformServices): Promise<Services> {
+  const repository = await platformServices.database.openRepository();
+  const services = { ...platformServices, repository };
+  if (!repository.hasProfile()) repository.runTransaction(() => insertDefaultRows(services));
+  return services;
+}
+
+/** Returns the app to the state of a fresh installation. */
+export async function deleteAllData(services: Services): Promise<void> {
+  const { repository, files, flags } = services;
+  await flags.removeFlag('onboardingDone');
+  await flags.removeFlag('profileFormDraft');
+  repository.runTransaction(() => {
+    repository.deleteAllRows();
+    insertDefaultRows(services);
+  });
+  for (const directory of [IMAGE_DIRECTORY, PDF_DIRECTORY, EXPORT_DIRECTORY, STAGING_DIRECTORY]) {
+    runCleanup(services, () => files.deleteDirectory(directory));
+  }
+  runCleanup(services, () => files.clearCache());
+  runCleanup(services, () => repository.compactDatabase());
+}
+
+function insertDefaultRows(services: Services): void {
+  const { repository, device } = services;
+  const { language, region, currency } = device.getLocale();
+  repository.saveProfile({
+    ...createEmptyParty(region),
+    id: 'profile',
+    logoPath: null,
+    signaturePath: null,
+    currency,
+    updatedAt: getTimestamp(services),
+  });
+  repository.saveSettings({ ...DEFAULT_SETTINGS, lastPaymentMethod: region === 'BR' ? 'pix' : 'cash' });
+  for (const type of DOCUMENT_TYPES) {
+    repository.saveNumberingSetting({ type, prefix: DEFAULT_PREFIXES[language][type], nextSeq: 1 });
+  }
+}

@@ -1,0 +1,21 @@
+import { listDocumentImagePaths } from '@/domain/documentContent';
+
+import { commitChange } from '../commitChange';
+import { deleteUnreferencedImages, runCleanup } from '../fileCleanup';
+import type { Services } from '../services';
+import { getPdfDirectory } from './documentPdf';
+import { reconcileGroup } from './documentSteps';
+import { getDocument } from './readDocument';
+
+/** Linked documents stay; the schema sets their links to null. */
+export function deleteDocument(services: Services, documentId: string): void {
+  const { repository, files } = services;
+  const document = getDocument(services, documentId);
+  commitChange(services, () => {
+    repository.deleteDocument(documentId);
+    repository.deleteEditorDraft(documentId);
+    reconcileGroup(services, document.documentGroupId);
+  });
+  deleteUnreferencedImages(services, listDocumentImagePaths(document));
+  runCleanup(services, () => files.deleteDirectory(getPdfDirectory(documentId)));
+}

@@ -1,0 +1,117 @@
+// Steps that the document operations share. Each runs inside its caller's transaction.
+
+import type { DocumentContent, DocumentRecord, StoredDocument } from '@/domain/document';
+import { extractContent } from '@/domain/documentContent';
+import { deriveStatus } from '@/domain/documentGroup';
+import { findCompletenessErrors, findFirstError, type DocumentErrors } from '@/domain/documentInput';
+import { AppError } from '@/domain/errors';
+import { calculateLineTotal } from '@/domain/money';
+import { extractParty, type Party } from '@/domain/party';
+import { getStatusAfterDraft } from '@/domain/status';
+import { calculateDocumentTotals } from '@/domain/totals';
+
+import { getClient } from '../clients';
+import { getTimestamp } from '../clock';
+import { allocateNumber } from '../numbering';
+import type { Services } from '../services';
+import { getCurrentPresentation } from '../settings';
+
+type StoredContent = Pick<
+  StoredDocument,
+  keyof DocumentContent | 'subtotalCents' | 'taxCents' | 'totalCents'
+>;
+
+export function assertNoErrors(errors: DocumentErrors): void {
+  const error = findFirstError(errors);
+  if (error) throw new AppError(error.code, `document field "${error.field}" violates rule ${error.code}`);
+}
+
+export function buildStoredContent({ createId }: Services, content: DocumentContent): StoredContent {
+  const { subtotalCents, taxCents, totalCents } = calculateDocumentTotals(content);
+  const items = content.items.map((item) => ({
+    ...item,
+    id: createId(),
+    lineTotalCents: calculateLineTotal(item),
+  }));
+  return { ...extractContent(content), items, subtotalCents, taxCents, totalCents };
+}
+
+/** Returns an unlinked draft with the next number of its type. The caller inserts it. */
+export function createNumberedDraft(
+  services: Services,
+  { type, currency, clientId }: Pick<DocumentRecord, 'type' | 'currency' | 'clientId'>,
+  content: DocumentContent,
+): StoredDocument {
+  const createdAt = getTimestamp(services);
+  return {
+    ...buildStoredContent(services, content),
+    ...allocateNumber(services.repository, type),
+    id: services.createId(),
+    type,
+    status: 'draft',
+    currency,
+    clientId,
+    clientSnapshot: null,
+    issuerSnapshot: null,
+    presentationSnapshot: null,
+    signaturePath: null,
+    clientApproval: null,
+    documentGroupId: services.createId(),
+    sourceDocumentId: null,
+    sourceDocumentNumber: null,
+    balanceAfterCents: null,
+    reissueOf: null,
+    replacedDocumentNumber: null,
+    replacedAt: null,
+    pdfPath: null,
+    sentAt: null,
+    createdAt,
+    updatedAt: createdAt,
+  };
+}
+
+export function takeClientSnapshot(services: Services, clientId: string | null): Party | null {
+  return clientId === null ? null : extractParty(getClient(services, clientId));
+}
+
+/** Checks that `draft` is complete, and returns it sent or issued, with its snapshots. The caller stores it. */
+export function buildActiveDocument(services: Services, draft: StoredDocument): StoredDocument {
+  assertCanLeaveDraft(services, draft);
+  const profile = services.repository.getProfile();
+  const sentAt = getTimestamp(services);
+  return {
+    ...draft,
+    status: getStatusAfterDraft(draft.type),
+    clientSnapshot: takeClientSnapshot(services, draft.clientId),
+    issuerSnapshot: { ...extractParty(profile), logoPath: profile.logoPath },
+    presentationSnapshot: getCurrentPresentation(services),
+    sentAt,
+    updatedAt: sentAt,
+  };
+}
+
+export function assertCanLeaveDraft({ repository }: Services, draft: DocumentRecord): void {
+  assertNoErrors(findCompletenessErrors(draft.clientId !== null, draft.totalCents));
+  if (repository.getProfile().name === '') {
+    throw new AppError(
+      'businessNameRequired',
+      `document ${draft.id} cannot leave draft while profile.name is empty`,
+    );
+  }
+}
+
+export function activateIfDraft(services: Services, document: StoredDocument): void {
+  if (document.status === 'draft')
+    services.repository.updateDocumentRecord(buildActiveDocument(services, document));
+}
+
+/** Brings the statuses of a group's quote and invoice in line with its other documents. */
+export function reconcileGroup(services: Services, documentGroupId: string): void {
+  const { repository } = services;
+  const group = repository.listGroupMembers(documentGroupId);
+  for (const member of group) {
+    const status = deriveStatus(member, group);
+    if (status !== member.status)
+      repository.updateDocumentState(member.id, { status, updatedAt: getTimestamp(services) });
+  }
+}

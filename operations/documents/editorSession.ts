@@ -1,0 +1,82 @@
+import type { DocumentType, StoredDocument } from '@/domain/document';
+import { createBlankContent, extractContent } from '@/domain/documentContent';
+import type { DocumentInput } from '@/domain/documentInput';
+import { createEditorDraft, listDraftImagePaths, type EditorDraft } from '@/domain/editorDraft';
+import { extractParty } from '@/domain/party';
+
+import { getClient } from '../clients';
+import { getToday } from '../clock';
+import { deleteUnreferencedImages } from '../fileCleanup';
+import type { Services } from '../services';
+
+/** A new document, or the id of a stored document or of recovered work. */
+export type EditorTarget = { type: DocumentType; clientId?: string } | { documentId: string };
+
+export interface EditorSession {
+  draft: EditorDraft;
+  /** What `draft` is compared with to find unsaved changes. */
+  initialDraft: EditorDraft;
+  storedDocument: StoredDocument | undefined;
+  /** Linked documents share one client, so it cannot be changed. */
+  hasLinkedDocuments: boolean;
+}
+
+/** Returns undefined when `target.documentId` is unknown. */
+export function loadEditorSession(services: Services, target: EditorTarget): EditorSession | undefined {
+  const { repository } = services;
+  if ('type' in target) return createBlankSession(services, target.type, target.clientId ?? null);
+
+  const recoveredDraft = repository.listEditorDrafts().find((draft) => draft.id === target.documentId);
+  const storedDocument = repository.findDocument(target.documentId);
+  if (!storedDocument)
+    return (
+      recoveredDraft && { ...createBlankSession(services, recoveredDraft.type, null), draft: recoveredDraft }
+    );
+
+  const { id, type, currency, clientId, documentGroupId } = storedDocument;
+  const initialDraft = createDraft(
+    services,
+    { ...extractContent(storedDocument), id, type, currency },
+    clientId,
+  );
+  return {
+    draft: recoveredDraft ?? initialDraft,
+    initialDraft,
+    storedDocument,
+    hasLinkedDocuments: repository.listGroupMembers(documentGroupId).length > 1,
+  };
+}
+
+/** Stores unsaved work for recovery. It notifies no listener, so typing re-renders no other screen. */
+export function autosaveDraft({ repository }: Services, draft: EditorDraft): void {
+  repository.saveEditorDraft(draft);
+}
+
+export function discardDraft(services: Services, draft: EditorDraft): void {
+  const { repository } = services;
+  repository.runTransaction(() => repository.deleteEditorDraft(draft.id));
+  deleteUnreferencedImages(services, listDraftImagePaths(draft));
+}
+
+function createBlankSession(services: Services, type: DocumentType, clientId: string | null): EditorSession {
+  const { repository, createId } = services;
+  const content = createBlankContent(type, getToday(services), repository.getSettings());
+  const draft = createDraft(
+    services,
+    { ...content, id: createId(), type, currency: repository.getProfile().currency },
+    clientId,
+  );
+  return { draft, initialDraft: draft, storedDocument: undefined, hasLinkedDocuments: false };
+}
+
+function createDraft(
+  services: Services,
+  fields: Omit<DocumentInput, 'client' | 'newSignaturePath'>,
+  clientId: string | null,
+): EditorDraft {
+  const client = clientId === null ? null : { ...extractParty(getClient(services, clientId)), id: clientId };
+  return createEditorDraft(
+    { ...fields, client, newSignaturePath: null },
+    services.device.getLocale().decimalSeparator,
+  );
+}

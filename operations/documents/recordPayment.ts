@@ -1,0 +1,77 @@
+import { z } from 'zod/v3';
+
+import type { DocumentContent, StoredDocument } from '@/domain/document';
+import { copyContent, createBlankContent } from '@/domain/documentContent';
+import { calculatePaymentState, findPaymentError } from '@/domain/documentGroup';
+import { AppError } from '@/domain/errors';
+import { amountCentsSchema, calendarDateSchema, parseInput } from '@/domain/fieldSchemas';
+import { PAYMENT_METHODS } from '@/domain/settings';
+import { pdfMessages } from '@/i18n/messages/pdf';
+
+import { getToday } from '../clock';
+import { commitChange } from '../commitChange';
+import type { Services } from '../services';
+import { getCurrentPresentation } from '../settings';
+import { activateIfDraft, buildActiveDocument, createNumberedDraft, reconcileGroup } from './documentSteps';
+import { assertActionAvailable, getDocument } from './readDocument';
+
+const paymentInputSchema = z.object({
+  amountCents: amountCentsSchema,
+  paidDate: calendarDateSchema,
+  paymentMethod: z.enum(PAYMENT_METHODS),
+});
+export type PaymentInput = z.infer<typeof paymentInputSchema>;
+
+/** Mark paid on an invoice, and Convert to receipt on a quote. Returns the id of the issued receipt. */
+export function recordPayment(services: Services, documentId: string, input: PaymentInput): string {
+  const { repository } = services;
+  const { amountCents, paidDate, paymentMethod } = parseInput(paymentInputSchema, input);
+
+  return commitChange(services, () => {
+    const source = getDocument(services, documentId);
+    assertActionAvailable(services, source, 'recordPayment');
+    const { balanceCents } = calculatePaymentState(repository.listGroupMembers(source.documentGroupId));
+    const errorCode = findPaymentError(amountCents, balanceCents);
+    if (errorCode)
+      throw new AppError(errorCode, `amountCents must be from 1 to ${balanceCents}, received ${amountCents}`);
+    activateIfDraft(services, source);
+
+    const settings = repository.getSettings();
+    const balanceAfterCents = amountCents === source.totalCents ? null : balanceCents - amountCents;
+    const content =
+      balanceAfterCents === null
+        ? copyContent(source, 'receipt', getToday(services), settings)
+        : buildPartialPaymentContent(services, source, amountCents, balanceAfterCents);
+    const receipt = buildActiveDocument(services, {
+      ...createNumberedDraft(
+        services,
+        { ...source, type: 'receipt' },
+        { ...content, paidDate, paymentMethod },
+      ),
+      documentGroupId: source.documentGroupId,
+      sourceDocumentId: source.id,
+      sourceDocumentNumber: source.number,
+      balanceAfterCents,
+    });
+    repository.insertDocuments([receipt]);
+    reconcileGroup(services, source.documentGroupId);
+    repository.saveSettings({ ...settings, lastPaymentMethod: paymentMethod });
+    return receipt.id;
+  });
+}
+
+function buildPartialPaymentContent(
+  services: Services,
+  source: StoredDocument,
+  amountCents: number,
+  balanceAfterCents: number,
+): DocumentContent {
+  const messages = pdfMessages[getCurrentPresentation(services).locale.language];
+  const paymentName = balanceAfterCents === 0 ? messages.finalPayment : messages.partialPayment;
+  const sourceName =
+    source.type === 'quote' ? messages.ofQuote(source.number) : messages.ofInvoice(source.number);
+  return {
+    ...createBlankContent('receipt', getToday(services), services.repository.getSettings()),
+    simpleReceipt: { description: `${paymentName} ${sourceName}`, amountCents },
+  };
+}

@@ -1,0 +1,120 @@
+import { dequal } from 'dequal/lite';
+
+import type { DocumentContent, StoredDocument } from '@/domain/document';
+import { extractContent, listDocumentImagePaths } from '@/domain/documentContent';
+import { findTotalChangeError } from '@/domain/documentGroup';
+import {
+  documentInputSchema,
+  findCompletenessErrors,
+  findContentErrors,
+  type DocumentInput,
+} from '@/domain/documentInput';
+import { AppError } from '@/domain/errors';
+import { parseInput } from '@/domain/fieldSchemas';
+
+import { insertClient } from '../clients';
+import { getTimestamp, getToday } from '../clock';
+import { commitChange } from '../commitChange';
+import { deleteUnreferencedImages } from '../fileCleanup';
+import { addItemsToPriceList } from '../priceList';
+import type { Services } from '../services';
+import {
+  assertNoErrors,
+  buildStoredContent,
+  createNumberedDraft,
+  reconcileGroup,
+  takeClientSnapshot,
+} from './documentSteps';
+import { assertActionAvailable } from './readDocument';
+
+/** Creates the document as a draft, or edits the stored one that has `input.id`. */
+export function saveDocument(services: Services, uncheckedInput: DocumentInput): void {
+  const { repository } = services;
+  const input = parseInput(documentInputSchema, uncheckedInput);
+  assertNoErrors(findContentErrors(input));
+  const storedDocument = repository.findDocument(input.id);
+
+  commitChange(services, () => {
+    const { client } = input;
+    if (client && !repository.findClient(client.id))
+      insertClient(services, client.id, { ...client, notes: '' });
+    if (storedDocument) editDocument(services, storedDocument, input);
+    else createDocument(services, input);
+    addItemsToPriceList(services, input.currency, input.items, storedDocument?.items ?? []);
+    repository.deleteEditorDraft(input.id);
+  });
+
+  if (storedDocument) deleteUnreferencedImages(services, listDocumentImagePaths(storedDocument));
+}
+
+function createDocument(services: Services, input: DocumentInput): void {
+  const draft = createNumberedDraft(services, { ...input, clientId: input.client?.id ?? null }, input);
+  services.repository.insertDocuments([{ ...draft, id: input.id, signaturePath: input.newSignaturePath }]);
+  storeLastUsedValues(services, input);
+}
+
+function editDocument(services: Services, stored: StoredDocument, input: DocumentInput): void {
+  const { repository } = services;
+  assertActionAvailable(services, stored, 'edit');
+  const clientId = input.client?.id ?? null;
+  const updatedAt = getTimestamp(services);
+
+  if (clientId === stored.clientId && dequal(extractContent(input), extractContent(stored))) {
+    if (input.newSignaturePath)
+      repository.updateDocumentState(stored.id, { signaturePath: input.newSignaturePath, updatedAt });
+    return;
+  }
+
+  const edited: StoredDocument = {
+    ...stored,
+    ...buildStoredContent(services, input),
+    clientId,
+    signaturePath: input.newSignaturePath,
+    clientApproval: null,
+    updatedAt,
+  };
+  if (stored.status !== 'draft') {
+    assertNoErrors(findCompletenessErrors(clientId !== null, edited.totalCents));
+    if (clientId !== stored.clientId) edited.clientSnapshot = takeClientSnapshot(services, clientId);
+  }
+  assertFitsGroup(services, stored, edited);
+
+  const isValidAgain =
+    stored.status === 'expired' && edited.validUntil !== null && edited.validUntil >= getToday(services);
+  if (isValidAgain || stored.clientApproval !== null) edited.status = 'sent';
+  if (stored.balanceAfterCents !== null) {
+    edited.balanceAfterCents = Math.max(0, stored.balanceAfterCents + stored.totalCents - edited.totalCents);
+  }
+
+  repository.updateDocumentRecord(edited);
+  repository.replaceItemsAndPhotos(edited);
+  reconcileGroup(services, stored.documentGroupId);
+}
+
+function assertFitsGroup({ repository }: Services, stored: StoredDocument, edited: StoredDocument): void {
+  const group = repository.listGroupMembers(stored.documentGroupId);
+  if (edited.clientId !== stored.clientId && group.length > 1) {
+    throw new AppError(
+      'clientSharedByGroup',
+      `document ${stored.id} shares its client with ${group.length - 1} linked documents`,
+    );
+  }
+  const errorCode = findTotalChangeError(stored, edited.totalCents, group);
+  if (errorCode) {
+    throw new AppError(
+      errorCode,
+      `totalCents ${edited.totalCents} would overpay group ${stored.documentGroupId}`,
+    );
+  }
+}
+
+function storeLastUsedValues({ repository }: Services, { paymentMethod, jobDetails }: DocumentContent): void {
+  if (!paymentMethod && !jobDetails) return;
+  const settings = repository.getSettings();
+  repository.saveSettings({
+    ...settings,
+    lastPaymentMethod: paymentMethod ?? settings.lastPaymentMethod,
+    lastPaymentTerms: jobDetails?.paymentTerms || settings.lastPaymentTerms,
+    lastWarranty: jobDetails?.warranty || settings.lastWarranty,
+  });
+}

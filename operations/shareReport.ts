@@ -1,0 +1,45 @@
+import { runWithErrorCode } from '@/domain/errors';
+import type { Period } from '@/domain/period';
+import type { Report } from '@/domain/report';
+import { renderReportCsv } from '@/templates/reportCsv';
+import { renderReportHtml } from '@/templates/reportHtml';
+
+import { getToday } from './clock';
+import { EXPORT_DIRECTORY } from './directories';
+import { loadImageSources } from './images';
+import type { Services } from './services';
+import { getCurrentPresentation } from './settings';
+import { PDF_MIME_TYPE, shareFile } from './shareFile';
+import { getPeriodFigures } from './summary';
+
+export async function shareReportPdf(services: Services, period: Period): Promise<void> {
+  const path = getReportPath(period, 'pdf');
+  await runWithErrorCode('pdfFailed', async () => {
+    const report = buildReport(services, period);
+    const { logoPath } = report.issuer;
+    const images = await loadImageSources(services, logoPath ? [logoPath] : []);
+    await services.printer.printPdf(renderReportHtml(report, images), path);
+  });
+  await shareFile(services, path, PDF_MIME_TYPE);
+}
+
+export async function shareReportCsv(services: Services, period: Period): Promise<void> {
+  const path = getReportPath(period, 'csv');
+  services.files.writeText(path, renderReportCsv(buildReport(services, period)));
+  await shareFile(services, path, 'text/csv');
+}
+
+function buildReport(services: Services, period: Period): Report {
+  return {
+    period,
+    createdDate: getToday(services),
+    issuer: services.repository.getProfile(),
+    presentation: getCurrentPresentation(services),
+    currencyFigures: getPeriodFigures(services, period),
+    entries: services.repository.listReportEntries(period),
+  };
+}
+
+function getReportPath({ startDate, endDate }: Period, extension: string): string {
+  return `${EXPORT_DIRECTORY}/report-${startDate}_${endDate}.${extension}`;
+}
