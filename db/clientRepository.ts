@@ -47,6 +47,14 @@ export function createClientRepository(db: DrizzleDatabase): ClientRepository {
         .all();
     },
 
+    listClientsNamed(name) {
+      return db
+        .select(clientColumns)
+        .from(clients)
+        .where(and(eq(clients.archived, false), eq(sortName, normalizeSearchText(name))))
+        .all();
+    },
+
     listRecentClients(limit) {
       const recentDocuments = db
         .select({ clientId: documents.clientId, createdAt: documents.createdAt })

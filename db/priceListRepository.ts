@@ -34,7 +34,7 @@ export function createPriceListRepository(db: DrizzleDatabase): PriceListReposit
         .all();
     },
 
-    listItemSuggestions(currency, searchText, limit) {
+    listMostUsedEntries(currency, searchText, limit) {
       return db
         .select(entryColumns)
         .from(priceListEntries)

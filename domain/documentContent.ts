@@ -1,6 +1,6 @@
 import { addCalendarDays } from './calendarDate';
 import type { DocumentContent, DocumentType, ItemContent, JobDetails, StoredDocument } from './document';
-import { isAddressEmpty } from './party';
+import { createEmptyAddress, isAddressEmpty } from './party';
 import type { Settings } from './settings';
 
 type TypeSpecificFields = Pick<
@@ -73,6 +73,16 @@ export function copyContent(
     ...extractContent(source),
     ...createTypeSpecificFields(targetType, today, settings),
     notes: hasDefaultNotes ? settings.defaultNotes[targetType] : source.notes,
+  };
+}
+
+export function createJobDetails(country: string, { lastPaymentTerms, lastWarranty }: Settings): JobDetails {
+  return {
+    address: createEmptyAddress(country),
+    startDate: null,
+    endDate: null,
+    paymentTerms: lastPaymentTerms,
+    warranty: lastWarranty,
   };
 }
 

@@ -1,11 +1,20 @@
 import type { DocumentRecord, DocumentType } from './document';
 import type { Period } from './period';
-import type { StatusLabel } from './status';
+import { STATUSES_BY_TYPE, type StatusLabel } from './status';
 
 export const FIGURES = ['quoted', 'accepted', 'invoiced', 'open', 'received'] as const;
 export type Figure = (typeof FIGURES)[number];
 
 export type StatusFilter = Exclude<StatusLabel, 'replaced'>;
+
+const STATUS_FILTERS: Record<DocumentType, StatusFilter[]> = {
+  ...STATUSES_BY_TYPE,
+  invoice: [...STATUSES_BY_TYPE.invoice, 'partlyPaid', 'overdue'],
+};
+
+export function listStatusFilters(type: DocumentType | undefined): StatusFilter[] {
+  return type ? STATUS_FILTERS[type] : [...new Set(Object.values(STATUS_FILTERS).flat())];
+}
 
 /** Selects documents for lists and for sums alike, so a figure always equals the list that it opens. */
 export interface DocumentFilter {

@@ -10,7 +10,7 @@ import {
   type DocumentErrors,
   type DocumentInput,
 } from './documentInput';
-import type { ItemForm } from './itemForm';
+import { isItemFormBlank, type ItemForm } from './itemForm';
 import type { Locale } from './locale';
 import {
   formatNumberInput,
@@ -19,7 +19,7 @@ import {
   parseOptionalNumberInput,
   type NumberRule,
 } from './numberInput';
-import { calculateDocumentTotals } from './totals';
+import { calculateDocumentTotals, type Totals } from './totals';
 
 export interface EditorItem extends ItemContent {
   /** Identifies the row while it is edited and reordered. */
@@ -86,6 +86,10 @@ export function buildDocumentInput(draft: EditorDraft): DocumentInput {
   return { ...content, id, type, currency, newSignaturePath, client: client?.name.trim() ? client : null };
 }
 
+export function calculateDraftTotals(draft: EditorDraft): Totals {
+  return calculateDocumentTotals(buildDocumentInput(draft));
+}
+
 export function findDraftErrors(draft: EditorDraft, mustBeComplete: boolean): DocumentErrors {
   const input = buildDocumentInput(draft);
   const inputErrors = findInputErrors(input);
@@ -107,6 +111,28 @@ export function hasSamePrintedFields(first: EditorDraft, second: EditorDraft): b
   return dequal(
     buildDocumentInput({ ...first, newSignaturePath: null }),
     buildDocumentInput({ ...second, newSignaturePath: null }),
+  );
+}
+
+/** Whether the item sheet holds a typed item that is not in the document yet. */
+export function hasUnfinishedItem({ itemForm, items }: EditorDraft): boolean {
+  return (
+    itemForm !== null &&
+    itemForm.isNew &&
+    !isItemFormBlank(itemForm) &&
+    !items.some(({ key }) => key === itemForm.key)
+  );
+}
+
+/** Whether leaving the editor would lose something that the user entered. */
+export function hasDraftChanged(draft: EditorDraft, initialDraft: EditorDraft): boolean {
+  return (
+    draft.newSignaturePath !== null ||
+    hasUnfinishedItem(draft) ||
+    draft.items.length !== initialDraft.items.length ||
+    draft.simpleDescription !== initialDraft.simpleDescription ||
+    draft.simpleAmountText !== initialDraft.simpleAmountText ||
+    !hasSamePrintedFields(draft, initialDraft)
   );
 }
 

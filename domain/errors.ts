@@ -94,3 +94,13 @@ export async function runWithErrorCode<Result>(
     throw new AppError(code, `${code}: ${String(error)}`, { cause: error });
   }
 }
+
+/** Any other error comes from a database or file write. */
+export function getErrorCode(error: unknown): ErrorCode {
+  return error instanceof AppError ? error.code : 'saveFailed';
+}
+
+/** False for a broken rule, which needs no entry in the log. */
+export function isUnexpectedError(error: unknown): boolean {
+  return !(error instanceof AppError) || error.cause !== undefined;
+}

@@ -1,18 +1,36 @@
 import { z } from 'zod/v3';
 
-import { AppError, isErrorCode } from './errors';
+import { AppError, isErrorCode, type ErrorCode } from './errors';
 import {
   MAX_AMOUNT_CENTS,
   MAX_DESCRIPTION_LENGTH,
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
   MAX_PERCENT_THOUSANDTHS,
+  MAX_PREFIX_LENGTH,
 } from './limits';
 
 // Optional text is the empty string. Only absent ids, dates, paths and objects are null.
 export const nameSchema = z.string().trim().max(MAX_NAME_LENGTH, 'nameTooLong');
 export const descriptionSchema = z.string().trim().max(MAX_DESCRIPTION_LENGTH, 'descriptionTooLong');
 export const notesSchema = z.string().trim().max(MAX_NOTES_LENGTH, 'notesTooLong');
+// A trailing space is kept, as in "No. ".
+export const prefixSchema = z
+  .string()
+  .max(MAX_PREFIX_LENGTH, 'prefixTooLong')
+  .transform((prefix) => prefix.trimStart());
+
+const TEXT_SCHEMAS = {
+  name: nameSchema,
+  description: descriptionSchema,
+  notes: notesSchema,
+  prefix: prefixSchema,
+};
+export type TextLimit = keyof typeof TEXT_SCHEMAS;
+
+export function findLengthError(text: string, limit: TextLimit): ErrorCode | undefined {
+  return TEXT_SCHEMAS[limit].safeParse(text).error?.flatten().formErrors.find(isErrorCode);
+}
 
 export const amountCentsSchema = z
   .number()

@@ -1,6 +1,8 @@
 import { itemContentSchema, type ItemContent } from './document';
 import { isErrorCode, type ErrorCode } from './errors';
+import { MAX_AMOUNT_CENTS } from './limits';
 import type { Locale } from './locale';
+import { calculateLineTotal } from './money';
 import {
   formatNumberInput,
   getMoneyRule,
@@ -8,21 +10,20 @@ import {
   parseNumberInput,
   parseOptionalNumberInput,
 } from './numberInput';
-import { MAX_AMOUNT_CENTS } from './limits';
-import { calculateLineTotal } from './money';
 import { extractTaxRate, type Settings, type TaxRate } from './settings';
 
 /** A line item with its numbers as the user typed them. */
 export interface ItemForm extends Omit<ItemContent, 'quantityThousandths' | 'unitPriceCents'> {
   /** The key of the editor row that the form replaces or adds. */
   key: string;
+  isNew: boolean;
   quantityText: string;
   unitPriceText: string;
 }
 
 export type ItemFormErrors = Partial<Record<'description' | 'quantity' | 'unit' | 'unitPrice', ErrorCode>>;
 
-interface MoneyFormat {
+export interface MoneyFormat {
   currency: string;
   decimalSeparator: Locale['decimalSeparator'];
 }
@@ -33,7 +34,16 @@ export function getDefaultTaxRate({ taxRates, defaultTaxRateId }: Settings): Tax
 }
 
 export function createBlankItemForm(key: string, taxRate: TaxRate | null): ItemForm {
-  return { key, description: '', quantityText: '1', unit: '', unitPriceText: '', taxRate, category: null };
+  return {
+    key,
+    isNew: true,
+    description: '',
+    quantityText: '1',
+    unit: '',
+    unitPriceText: '',
+    taxRate,
+    category: null,
+  };
 }
 
 export function createItemForm(
@@ -43,6 +53,7 @@ export function createItemForm(
   const { quantityThousandths, unitPriceCents, ...fields } = item;
   return {
     ...fields,
+    isNew: false,
     quantityText: formatNumberInput(quantityThousandths, getNumberRule('quantity', decimalSeparator)),
     unitPriceText: formatNumberInput(unitPriceCents, getMoneyRule(currency, decimalSeparator)),
   };

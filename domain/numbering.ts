@@ -1,15 +1,11 @@
 import { z } from 'zod/v3';
 
 import { DOCUMENT_TYPES, type DocumentRecord, type DocumentType } from './document';
-import { MAX_PREFIX_LENGTH } from './limits';
+import { prefixSchema } from './fieldSchemas';
 import type { Language } from './locale';
 
 const MIN_SEQ_DIGITS = 4;
 
-export const prefixSchema = z
-  .string()
-  .max(MAX_PREFIX_LENGTH, 'prefixTooLong')
-  .transform((prefix) => prefix.trimStart());
 const seriesSchema = z.object({ type: z.enum(DOCUMENT_TYPES), prefix: prefixSchema });
 const seqSchema = z.number().int().positive('seqOutOfRange').safe();
 

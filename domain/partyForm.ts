@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { type z } from 'zod/v3';
 
 import { currencySchema, nameSchema, notesSchema } from './fieldSchemas';
 import { partySchema, type Party } from './party';

@@ -18,13 +18,27 @@ export function getMonthPeriod(date: string, monthOffset = 0): Period {
   return { startDate: formatCalendarDate(start), endDate: formatCalendarDate(endOfMonth(start)) };
 }
 
-export function getYearPeriod(year: number): Period {
-  return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
+export const PERIOD_KINDS = ['thisMonth', 'lastMonth', 'year', 'custom'] as const;
+
+/** The state of Summary's period controls. */
+export interface PeriodSelection {
+  kind: (typeof PERIOD_KINDS)[number];
+  year: number;
+  customPeriod: Period;
 }
 
-export function isWholeMonth({ startDate, endDate }: Period): boolean {
-  const month = getMonthPeriod(startDate);
-  return startDate === month.startDate && endDate === month.endDate;
+export function createPeriodSelection(today: string): PeriodSelection {
+  return {
+    kind: 'thisMonth',
+    year: parseCalendarDate(today).getFullYear(),
+    customPeriod: { startDate: getMonthStart(today), endDate: today },
+  };
+}
+
+export function resolvePeriod({ kind, year, customPeriod }: PeriodSelection, today: string): Period {
+  if (kind === 'custom') return customPeriod;
+  if (kind === 'year') return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
+  return getMonthPeriod(today, kind === 'lastMonth' ? -1 : 0);
 }
 
 /** Returns the first days of the 6 to 12 months that end with the period's last month. */

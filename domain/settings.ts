@@ -50,6 +50,7 @@ export const documentStyleSchema = z.object({
 });
 export type DocumentStyle = z.infer<typeof documentStyleSchema>;
 
+export const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export const termDaysSchema = z
@@ -59,7 +60,7 @@ export const termDaysSchema = z
   .max(MAX_TERM_DAYS, 'termDaysOutOfRange');
 
 export const settingsSchema = z.object({
-  language: z.enum(['system', ...LANGUAGES]),
+  language: z.enum(LANGUAGE_SETTINGS),
   appearance: z.enum(APPEARANCES),
   quoteValidityDays: termDaysSchema,
   invoiceDueDays: termDaysSchema,

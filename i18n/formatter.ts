@@ -1,5 +1,6 @@
 import { convertToMajorUnits, getMinorUnitDigits } from '@/domain/currency';
 import type { Locale } from '@/domain/locale';
+import type { Period } from '@/domain/period';
 import type { TaxRate } from '@/domain/settings';
 
 export interface Formatter {
@@ -10,6 +11,7 @@ export interface Formatter {
   /** VAT 20% */
   formatTaxRate: (taxRate: TaxRate) => string;
   formatDate: (date: string, style?: DateStyle) => string;
+  formatPeriod: (period: Period) => string;
 }
 
 const DATE_STYLES = {
@@ -65,6 +67,16 @@ function createFormatter({ language, region, decimalSeparator }: Locale): Format
     });
   }
 
+  function formatDate(date: string, style: DateStyle = 'medium'): string {
+    // Both sides use UTC, because a cached format would keep the time zone that the phone has since left.
+    const format = getOrCreate(
+      dateFormats,
+      style,
+      () => new Intl.DateTimeFormat(languageTag, { ...dateStyles[style], timeZone: 'UTC' }),
+    );
+    return format.format(new Date(`${date}T12:00:00Z`));
+  }
+
   const formatPercent = (percentThousandths: number): string =>
     `${numberFormat.format(percentThousandths / 1000)}%`;
 
@@ -78,15 +90,8 @@ function createFormatter({ language, region, decimalSeparator }: Locale): Format
       `${numberFormat.format(quantityThousandths / 1000)} ${unit}`.trim(),
     formatPercent,
     formatTaxRate: ({ name, percentThousandths }) => `${name} ${formatPercent(percentThousandths)}`,
-    formatDate: (date, style = 'medium') => {
-      // Both sides use UTC, because a cached format would keep the time zone that the phone has since left.
-      const format = getOrCreate(
-        dateFormats,
-        style,
-        () => new Intl.DateTimeFormat(languageTag, { ...dateStyles[style], timeZone: 'UTC' }),
-      );
-      return format.format(new Date(`${date}T12:00:00Z`));
-    },
+    formatDate,
+    formatPeriod: ({ startDate, endDate }) => `${formatDate(startDate)} – ${formatDate(endDate)}`,
   };
 }
 

@@ -5,8 +5,8 @@ import { DEFAULT_SETTINGS } from '@/domain/settings';
 
 import { getTimestamp } from './clock';
 import { EXPORT_DIRECTORY, IMAGE_DIRECTORY, PDF_DIRECTORY, STAGING_DIRECTORY } from './directories';
-import { runCleanup } from './fileCleanup';
-import type { PlatformServices, Services } from './services';
+import { runAndLogError } from './runAndLogError';
+import { FLAG_NAMES, type PlatformServices, type Services } from './services';
 
 /** Opens the database, and gives a fresh installation its default rows. */
 export async function openServices(platformServices: PlatformServices): Promise<Services> {
@@ -19,17 +19,16 @@ export async function openServices(platformServices: PlatformServices): Promise<
 /** Returns the app to the state of a fresh installation. */
 export async function deleteAllData(services: Services): Promise<void> {
   const { repository, files, flags } = services;
-  await flags.removeFlag('onboardingDone');
-  await flags.removeFlag('profileFormDraft');
+  for (const flagName of FLAG_NAMES) await flags.removeFlag(flagName);
   repository.runTransaction(() => {
     repository.deleteAllRows();
     insertDefaultRows(services);
   });
   for (const directory of [IMAGE_DIRECTORY, PDF_DIRECTORY, EXPORT_DIRECTORY, STAGING_DIRECTORY]) {
-    runCleanup(services, () => files.deleteDirectory(directory));
+    runAndLogError(services, () => files.deleteDirectory(directory));
   }
-  runCleanup(services, () => files.clearCache());
-  runCleanup(services, () => repository.compactDatabase());
+  runAndLogError(services, () => files.clearCache());
+  runAndLogError(services, () => repository.compactDatabase());
 }
 
 function insertDefaultRows(services: Services): void {

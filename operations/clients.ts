@@ -1,13 +1,16 @@
+import { getInternationalDigits } from '@/domain/contactUrls';
 import type { CurrencySum } from '@/domain/documentFilter';
 import { AppError } from '@/domain/errors';
 import { parseInput } from '@/domain/fieldSchemas';
-import type { Client } from '@/domain/party';
+import type { Client, Party } from '@/domain/party';
 import { clientFormSchema, type ClientFormValues } from '@/domain/partyForm';
 
 import { getTimestamp, getToday } from './clock';
 import { commitChange } from './commitChange';
 import type { Services } from './services';
 import { sumDocumentsOrZero } from './summary';
+
+const SUGGESTION_COUNT = 6;
 
 export interface ClientDetail {
   client: Client;
@@ -35,8 +38,39 @@ export function getClient({ repository }: Services, clientId: string): Client {
   return client;
 }
 
-/** Call it inside a transaction. */
-export function insertClient(services: Services, clientId: string, values: ClientFormValues): void {
+/** The one stored client that a typed name or a picked contact stands for. Namesakes match none. */
+export function findMatchingClient(
+  { repository }: Services,
+  { name, phone, address }: Party,
+): Client | undefined {
+  const phoneDigits = getInternationalDigits(phone, address.country);
+  const matches = repository
+    .listClientsNamed(name)
+    .filter(
+      (client) =>
+        phone === '' || getInternationalDigits(client.phone, client.address.country) === phoneDigits,
+    );
+  return matches.length === 1 ? matches[0] : undefined;
+}
+
+export function findEditorClient(services: Services, client: Party & { id: string }): Client | undefined {
+  return services.repository.findClient(client.id) ?? findMatchingClient(services, client);
+}
+
+/** The recent clients, or those that match what the user has typed. */
+export function listClientSuggestions({ repository }: Services, searchText: string): Client[] {
+  if (searchText.trim() === '') return repository.listRecentClients(SUGGESTION_COUNT);
+  return repository.listClients({ archived: false, searchText }, { limit: SUGGESTION_COUNT });
+}
+
+/** Returns the id of the editor's client, and creates that client when it is new. Call it inside a transaction. */
+export function resolveClientId(services: Services, client: Party & { id: string }): string {
+  const storedClient = findEditorClient(services, client);
+  if (!storedClient) insertClient(services, client.id, { ...client, notes: '' });
+  return storedClient?.id ?? client.id;
+}
+
+function insertClient(services: Services, clientId: string, values: ClientFormValues): void {
   const createdAt = getTimestamp(services);
   services.repository.insertClients([
     { ...values, id: clientId, archived: false, createdAt, updatedAt: createdAt },

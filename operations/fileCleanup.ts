@@ -1,19 +1,11 @@
 import { listDraftImagePaths } from '@/domain/editorDraft';
 
 import { EXPORT_DIRECTORY, IMAGE_DIRECTORY, PDF_DIRECTORY, STAGING_DIRECTORY } from './directories';
+import { runAndLogError } from './runAndLogError';
 import type { Services } from './services';
 import { createTimeSlicer } from './timeSlicer';
 
 const MIN_ORPHAN_AGE_MS = 24 * 60 * 60 * 1000;
-
-/** A failed cleanup must not fail an operation that has committed; deleteOrphanFiles retries it. */
-export function runCleanup({ logError }: Services, cleanup: () => void): void {
-  try {
-    cleanup();
-  } catch (error) {
-    logError(error);
-  }
-}
 
 /** Deletes each of `candidatePaths` that no row and no unsaved editor work refers to. */
 export function deleteUnreferencedImages(services: Services, candidatePaths: (string | null)[]): void {
@@ -21,7 +13,7 @@ export function deleteUnreferencedImages(services: Services, candidatePaths: (st
   const paths = candidatePaths.filter((path) => path !== null);
   if (paths.length === 0) return;
 
-  runCleanup(services, () => {
+  runAndLogError(services, () => {
     const draftPaths = repository.listEditorDrafts().flatMap(listDraftImagePaths);
     for (const path of paths) {
       if (!draftPaths.includes(path) && !repository.isImageReferenced(path)) files.deleteFile(path);

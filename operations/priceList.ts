@@ -3,10 +3,21 @@ import { dequal } from 'dequal/lite';
 import type { ItemContent } from '@/domain/document';
 import { AppError } from '@/domain/errors';
 import { parseInput } from '@/domain/fieldSchemas';
+import { getDefaultTaxRate } from '@/domain/itemForm';
 import { priceListEntrySchema, type PriceListEntry } from '@/domain/priceList';
 
 import { commitChange } from './commitChange';
 import type { Services } from './services';
+
+const SUGGESTION_COUNT = 3;
+
+export function listItemSuggestions(
+  { repository }: Services,
+  currency: string,
+  searchText: string,
+): PriceListEntry[] {
+  return repository.listMostUsedEntries(currency, searchText, SUGGESTION_COUNT);
+}
 
 function extractPriceFields({
   description,
@@ -35,6 +46,21 @@ export function addItemsToPriceList(
   repository.upsertPriceListEntries(
     changedFields.map((fields) => ({ ...fields, id: createId(), currency, useCount: 1 })),
   );
+}
+
+export function createBlankPriceListEntry({ repository, createId }: Services): PriceListEntry {
+  const { currency } = repository.getProfile();
+  const taxRate = getDefaultTaxRate(repository.getSettings());
+  return {
+    id: createId(),
+    currency,
+    description: '',
+    unit: '',
+    unitPriceCents: 0,
+    taxRate,
+    category: null,
+    useCount: 0,
+  };
 }
 
 export function savePriceListEntry(services: Services, input: PriceListEntry): void {

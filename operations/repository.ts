@@ -10,6 +10,8 @@ import type { PriceListEntry } from '@/domain/priceList';
 import type { ReportEntry } from '@/domain/report';
 import type { Settings, TaxRate } from '@/domain/settings';
 
+export const LIST_PAGE_SIZE = 40;
+
 /** A keyset page: up to `limit` rows that follow the row `after`. */
 export interface PageRequest<Row> {
   limit: number;
@@ -61,6 +63,8 @@ export interface ClientRepository {
   findClient(clientId: string): Client | undefined;
   /** In name order. */
   listClients(filter: ClientFilter, page: PageRequest<Client>): Client[];
+  /** Ignores case and accents, and leaves out archived clients. */
+  listClientsNamed(name: string): Client[];
   /** The unarchived clients of the newest documents. */
   listRecentClients(limit: number): Client[];
   countClients(): number;
@@ -73,8 +77,7 @@ export interface PriceListRepository {
   findPriceListEntry(currency: string, description: string): PriceListEntry | undefined;
   /** In description order. */
   listPriceListEntries(searchText: string, page: PageRequest<PriceListEntry>): PriceListEntry[];
-  /** Most used first. */
-  listItemSuggestions(currency: string, searchText: string, limit: number): PriceListEntry[];
+  listMostUsedEntries(currency: string, searchText: string, limit: number): PriceListEntry[];
   /** An entry with a known currency and description updates the stored one and adds to its `useCount`. */
   upsertPriceListEntries(entries: PriceListEntry[]): void;
   countPriceListEntries(): number;

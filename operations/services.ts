@@ -1,6 +1,7 @@
 import type { DocumentType } from '@/domain/document';
 import type { DeviceLocale } from '@/domain/locale';
 import type { Address } from '@/domain/party';
+import type { Settings } from '@/domain/settings';
 
 import type { Repository } from './repository';
 
@@ -96,7 +97,8 @@ export interface PickedFile {
   deleteCopy(): void;
 }
 
-export type FlagName = 'onboardingDone' | 'profileFormDraft';
+export const FLAG_NAMES = ['onboardingDone', 'profileFormDraft', 'lastImagePickerId'] as const;
+type FlagName = (typeof FLAG_NAMES)[number];
 
 /** Small values that belong to this installation and are not part of a backup. */
 export interface FlagStore {
@@ -114,6 +116,9 @@ export interface HomeScreenShortcuts {
 export interface Device {
   appVersion: string;
   getLocale(): DeviceLocale;
+  /** Makes the keyboard and the system's dialogs follow the app's theme. */
+  setAppearance(appearance: Settings['appearance']): void;
+  hideSplashScreen(): void;
   openUrl(url: string): Promise<void>;
   openSystemSettings(): Promise<void>;
   copyText(text: string): Promise<void>;

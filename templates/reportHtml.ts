@@ -20,7 +20,7 @@ export function renderReportHtml(report: Report, images: ImageSources): string {
   const { period, presentation } = report;
   const context = createRenderContext(presentation.locale, images);
   const messages = reportMessages[presentation.locale.language];
-  const periodText = `${context.formatDate(period.startDate)} – ${context.formatDate(period.endDate)}`;
+  const periodText = context.formatPeriod(period);
   const heading = html`<h1>${messages.title}</h1>
     <p class="number">${periodText}</p>
     ${renderMutedLines([`${messages.createdOn} ${context.formatDate(report.createdDate)}`])}`;

@@ -73,6 +73,7 @@ export const DOCUMENT_ACCENTS = [
   { name: 'green', color: '#2A6B35' },
   { name: 'orange', color: '#AD4508' },
   { name: 'red', color: '#A82330' },
+  { name: 'pink', color: '#A3246B' },
   { name: 'purple', color: '#63389B' },
   { name: 'black', color: '#262626' },
 ] as const;

@@ -17,3 +17,5 @@ export const TEXT_SIZES = {
   chip: { fontSize: 12, lineHeight: 16 },
 };
 export type TextSize = keyof typeof TEXT_SIZES;
+
+export const MAX_FONT_SCALE = 2;

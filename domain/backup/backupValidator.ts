@@ -6,6 +6,7 @@ import { extractPrefix, mergeUsedSeries, type UsedSeries } from '../numbering';
 import { clientSchema, type Client } from '../party';
 import { priceListEntrySchema, type PriceListEntry } from '../priceList';
 import { normalizeSearchText } from '../searchText';
+
 import {
   BACKUP_COLLECTIONS,
   backupHeaderSchema,
@@ -132,13 +133,11 @@ export class BackupValidator {
   }
 
   private listDocumentSeries(): UsedSeries[] {
-    return [...this.groups.values()]
-      .flat()
-      .map((document) => ({
-        type: document.type,
-        prefix: extractPrefix(document),
-        highestSeq: document.seq,
-      }));
+    return [...this.groups.values()].flat().map((document) => ({
+      type: document.type,
+      prefix: extractPrefix(document),
+      highestSeq: document.seq,
+    }));
   }
 }
 

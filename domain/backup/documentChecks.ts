@@ -5,6 +5,7 @@ import { calculateLineTotal } from '../money';
 import { extractPrefix, formatDocumentNumber } from '../numbering';
 import { STATUSES_BY_TYPE } from '../status';
 import { calculateDocumentTotals } from '../totals';
+
 import type { BackupProblem } from './backupFormat';
 
 /** The few fields of a document that stay in memory until the whole backup has been read. */

@@ -3,8 +3,10 @@ import { runWithErrorCode } from '@/domain/errors';
 import { findUnusedSeq, mergeUsedSeries } from '@/domain/numbering';
 
 import { PDF_DIRECTORY } from '../directories';
-import { listOrphanImagePaths, runCleanup } from '../fileCleanup';
+import { listOrphanImagePaths } from '../fileCleanup';
+import { runAndLogError } from '../runAndLogError';
 import type { Services } from '../services';
+
 import { createProgressReporter, type ProgressOptions } from './progress';
 import { discardStagedBackup, getStagedImagePath, type StagedBackup } from './stageBackup';
 
@@ -36,8 +38,8 @@ export async function commitBackup(
   }
 
   discardStagedBackup(services);
-  runCleanup(services, () => files.deleteDirectory(PDF_DIRECTORY));
-  runCleanup(services, () => {
+  runAndLogError(services, () => files.deleteDirectory(PDF_DIRECTORY));
+  runAndLogError(services, () => {
     for (const path of listOrphanImagePaths(services)) files.deleteFile(path);
   });
 }

@@ -13,9 +13,10 @@ import type { PriceListEntry } from '@/domain/priceList';
 
 import { getTimestamp, getToday } from '../clock';
 import { EXPORT_DIRECTORY } from '../directories';
-import { runCleanup } from '../fileCleanup';
 import type { PageRequest } from '../repository';
+import { runAndLogError } from '../runAndLogError';
 import type { FileWriter, Services } from '../services';
+
 import { createProgressReporter, type ProgressOptions } from './progress';
 
 const PAGE_SIZE = 100;
@@ -31,7 +32,7 @@ export function exportBackup(services: Services, options: ProgressOptions = {}):
       await writeBackup(services, writer, options).finally(() => writer.close());
       return path;
     } catch (error) {
-      runCleanup(services, () => files.deleteFile(path));
+      runAndLogError(services, () => files.deleteFile(path));
       throw error;
     }
   });
@@ -41,7 +42,7 @@ async function writeBackup(services: Services, writer: FileWriter, options: Prog
   const { repository } = services;
   const startRevision = repository.getRevision();
   const imagePaths = repository.listReferencedImagePaths();
-  const header = buildHeader(services, imagePaths.length);
+  const header = buildHeader(services);
   const reportProgress = createProgressReporter(
     options,
     Object.values(header.counts).reduce((sum, count) => sum + count),
@@ -95,18 +96,23 @@ async function writeBackup(services: Services, writer: FileWriter, options: Prog
   }
 }
 
-function buildHeader(services: Services, imageCount: number): BackupHeader {
+export function countStoredRecords(services: Services): BackupHeader['counts'] {
+  const { repository } = services;
+  return {
+    clients: repository.countClients(),
+    priceList: repository.countPriceListEntries(),
+    documents: repository.countDocuments({}, getToday(services)),
+    images: repository.listReferencedImagePaths().length,
+  };
+}
+
+function buildHeader(services: Services): BackupHeader {
   const { repository } = services;
   return {
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     exportedAt: getTimestamp(services),
-    counts: {
-      clients: repository.countClients(),
-      priceList: repository.countPriceListEntries(),
-      documents: repository.countDocuments({}, getToday(services)),
-      images: imageCount,
-    },
+    counts: countStoredRecords(services),
     profile: repository.getProfile(),
     settings: repository.getSettings(),
     numberingSettings: DOCUMENT_TYPES.map((type) => repository.getNumberingSetting(type)),

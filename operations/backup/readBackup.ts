@@ -12,6 +12,7 @@ import {
 import { AppError } from '@/domain/errors';
 
 import type { PickedFile } from '../services';
+
 import { createProgressReporter, type ProgressOptions } from './progress';
 
 const CHUNK_BYTES = 64 * 1024;

@@ -6,8 +6,9 @@ import type { Client } from '@/domain/party';
 import type { PriceListEntry } from '@/domain/priceList';
 
 import { IMAGE_DIRECTORY, STAGING_DIRECTORY } from '../directories';
-import { runCleanup } from '../fileCleanup';
+import { runAndLogError } from '../runAndLogError';
 import type { PickedFile, Services } from '../services';
+
 import type { ProgressOptions } from './progress';
 import { readBackup } from './readBackup';
 
@@ -40,12 +41,12 @@ export async function stageBackup(
     discardStagedBackup(services);
     throw error;
   } finally {
-    runCleanup(services, () => file.deleteCopy());
+    runAndLogError(services, () => file.deleteCopy());
   }
 }
 
 export function discardStagedBackup(services: Services): void {
-  runCleanup(services, () => services.files.deleteDirectory(STAGING_DIRECTORY));
+  runAndLogError(services, () => services.files.deleteDirectory(STAGING_DIRECTORY));
 }
 
 async function writeStagingFiles(

@@ -6,6 +6,7 @@ import { getTimestamp, getToday } from '../clock';
 import { commitChange } from '../commitChange';
 import { deleteUnreferencedImages } from '../fileCleanup';
 import type { Services } from '../services';
+
 import { activateIfDraft, reconcileGroup } from './documentSteps';
 import { getDocument } from './readDocument';
 

@@ -4,6 +4,7 @@ import { calculatePaymentState } from '@/domain/documentGroup';
 import { getTimestamp, getToday } from '../clock';
 import { commitChange } from '../commitChange';
 import type { Services } from '../services';
+
 import { activateIfDraft, buildActiveDocument, createNumberedDraft, reconcileGroup } from './documentSteps';
 import { assertActionAvailable, getDocument } from './readDocument';
 

@@ -1,8 +1,10 @@
 import { listDocumentImagePaths } from '@/domain/documentContent';
 
 import { commitChange } from '../commitChange';
-import { deleteUnreferencedImages, runCleanup } from '../fileCleanup';
+import { deleteUnreferencedImages } from '../fileCleanup';
+import { runAndLogError } from '../runAndLogError';
 import type { Services } from '../services';
+
 import { getPdfDirectory } from './documentPdf';
 import { reconcileGroup } from './documentSteps';
 import { getDocument } from './readDocument';
@@ -17,5 +19,5 @@ export function deleteDocument(services: Services, documentId: string): void {
     reconcileGroup(services, document.documentGroupId);
   });
   deleteUnreferencedImages(services, listDocumentImagePaths(document));
-  runCleanup(services, () => files.deleteDirectory(getPdfDirectory(documentId)));
+  runAndLogError(services, () => files.deleteDirectory(getPdfDirectory(documentId)));
 }

@@ -7,8 +7,7 @@ import { renderDocumentHtml } from '@/templates/documentHtml';
 import { PDF_DIRECTORY } from '../directories';
 import { loadImageSources } from '../images';
 import type { Services } from '../services';
-import { PDF_MIME_TYPE, shareFile } from '../shareFile';
-import { assertCanLeaveDraft } from './documentSteps';
+
 import { buildDocumentDetail, getDocument } from './readDocument';
 
 // The detail screen prints in the background, and a share may ask for the same file meanwhile.
@@ -26,12 +25,6 @@ export async function loadDocumentHtml(services: Services, printable: PrintableD
 /** Returns the path of an up-to-date PDF, and prints one when the stored file is missing or stale. */
 export function ensureDocumentPdf(services: Services, documentId: string): Promise<string> {
   return enqueuePdfTask(() => runWithErrorCode('pdfFailed', () => printUnlessCurrent(services, documentId)));
-}
-
-export async function shareDocument(services: Services, documentId: string): Promise<void> {
-  const document = getDocument(services, documentId);
-  if (document.status === 'draft') assertCanLeaveDraft(services, document);
-  await shareFile(services, await ensureDocumentPdf(services, documentId), PDF_MIME_TYPE);
 }
 
 async function printUnlessCurrent(services: Services, documentId: string): Promise<string> {

@@ -39,15 +39,34 @@ export function buildStoredContent({ createId }: Services, content: DocumentCont
 /** Returns an unlinked draft with the next number of its type. The caller inserts it. */
 export function createNumberedDraft(
   services: Services,
-  { type, currency, clientId }: Pick<DocumentRecord, 'type' | 'currency' | 'clientId'>,
+  fields: Pick<DocumentRecord, 'type' | 'currency' | 'clientId'>,
+  content: DocumentContent,
+): StoredDocument {
+  return buildDraftDocument(
+    services,
+    { ...fields, ...allocateNumber(services.repository, fields.type) },
+    content,
+  );
+}
+
+export function buildDraftDocument(
+  services: Services,
+  {
+    type,
+    number,
+    seq,
+    currency,
+    clientId,
+  }: Pick<DocumentRecord, 'type' | 'number' | 'seq' | 'currency' | 'clientId'>,
   content: DocumentContent,
 ): StoredDocument {
   const createdAt = getTimestamp(services);
   return {
     ...buildStoredContent(services, content),
-    ...allocateNumber(services.repository, type),
     id: services.createId(),
     type,
+    number,
+    seq,
     status: 'draft',
     currency,
     clientId,
@@ -76,8 +95,15 @@ export function takeClientSnapshot(services: Services, clientId: string | null):
 
 /** Checks that `draft` is complete, and returns it sent or issued, with its snapshots. The caller stores it. */
 export function buildActiveDocument(services: Services, draft: StoredDocument): StoredDocument {
-  assertCanLeaveDraft(services, draft);
+  assertNoErrors(findCompletenessErrors(draft.clientId !== null, draft.totalCents));
   const profile = services.repository.getProfile();
+  if (profile.name === '') {
+    throw new AppError(
+      'businessNameRequired',
+      `document ${draft.id} cannot leave draft while profile.name is empty`,
+    );
+  }
+
   const sentAt = getTimestamp(services);
   return {
     ...draft,
@@ -88,16 +114,6 @@ export function buildActiveDocument(services: Services, draft: StoredDocument): 
     sentAt,
     updatedAt: sentAt,
   };
-}
-
-export function assertCanLeaveDraft({ repository }: Services, draft: DocumentRecord): void {
-  assertNoErrors(findCompletenessErrors(draft.clientId !== null, draft.totalCents));
-  if (repository.getProfile().name === '') {
-    throw new AppError(
-      'businessNameRequired',
-      `document ${draft.id} cannot leave draft while profile.name is empty`,
-    );
-  }
 }
 
 export function activateIfDraft(services: Services, document: StoredDocument): void {

@@ -1,7 +1,13 @@
 import type { DocumentType, StoredDocument } from '@/domain/document';
 import { createBlankContent, extractContent } from '@/domain/documentContent';
+import type { GroupMember } from '@/domain/documentGroup';
 import type { DocumentInput } from '@/domain/documentInput';
-import { createEditorDraft, listDraftImagePaths, type EditorDraft } from '@/domain/editorDraft';
+import {
+  createEditorDraft,
+  hasDraftChanged,
+  listDraftImagePaths,
+  type EditorDraft,
+} from '@/domain/editorDraft';
 import { extractParty } from '@/domain/party';
 
 import { getClient } from '../clients';
@@ -17,8 +23,8 @@ export interface EditorSession {
   /** What `draft` is compared with to find unsaved changes. */
   initialDraft: EditorDraft;
   storedDocument: StoredDocument | undefined;
-  /** Linked documents share one client, so it cannot be changed. */
-  hasLinkedDocuments: boolean;
+  /** The stored document and those linked to it; empty for a new document. */
+  group: GroupMember[];
 }
 
 /** Returns undefined when `target.documentId` is unknown. */
@@ -43,13 +49,14 @@ export function loadEditorSession(services: Services, target: EditorTarget): Edi
     draft: recoveredDraft ?? initialDraft,
     initialDraft,
     storedDocument,
-    hasLinkedDocuments: repository.listGroupMembers(documentGroupId).length > 1,
+    group: repository.listGroupMembers(documentGroupId),
   };
 }
 
 /** Stores unsaved work for recovery. It notifies no listener, so typing re-renders no other screen. */
-export function autosaveDraft({ repository }: Services, draft: EditorDraft): void {
-  repository.saveEditorDraft(draft);
+export function autosaveDraft({ repository }: Services, { draft, initialDraft }: EditorSession): void {
+  if (hasDraftChanged(draft, initialDraft)) repository.saveEditorDraft(draft);
+  else repository.deleteEditorDraft(draft.id);
 }
 
 export function discardDraft(services: Services, draft: EditorDraft): void {
@@ -66,7 +73,7 @@ function createBlankSession(services: Services, type: DocumentType, clientId: st
     { ...content, id: createId(), type, currency: repository.getProfile().currency },
     clientId,
   );
-  return { draft, initialDraft: draft, storedDocument: undefined, hasLinkedDocuments: false };
+  return { draft, initialDraft: draft, storedDocument: undefined, group: [] };
 }
 
 function createDraft(

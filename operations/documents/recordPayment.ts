@@ -1,26 +1,18 @@
-import { z } from 'zod/v3';
-
 import type { DocumentContent, StoredDocument } from '@/domain/document';
 import { copyContent, createBlankContent } from '@/domain/documentContent';
 import { calculatePaymentState, findPaymentError } from '@/domain/documentGroup';
 import { AppError } from '@/domain/errors';
-import { amountCentsSchema, calendarDateSchema, parseInput } from '@/domain/fieldSchemas';
-import { PAYMENT_METHODS } from '@/domain/settings';
+import { parseInput } from '@/domain/fieldSchemas';
+import { paymentInputSchema, type PaymentInput } from '@/domain/paymentForm';
 import { pdfMessages } from '@/i18n/messages/pdf';
 
 import { getToday } from '../clock';
 import { commitChange } from '../commitChange';
 import type { Services } from '../services';
 import { getCurrentPresentation } from '../settings';
+
 import { activateIfDraft, buildActiveDocument, createNumberedDraft, reconcileGroup } from './documentSteps';
 import { assertActionAvailable, getDocument } from './readDocument';
-
-const paymentInputSchema = z.object({
-  amountCents: amountCentsSchema,
-  paidDate: calendarDateSchema,
-  paymentMethod: z.enum(PAYMENT_METHODS),
-});
-export type PaymentInput = z.infer<typeof paymentInputSchema>;
 
 /** Mark paid on an invoice, and Convert to receipt on a quote. Returns the id of the issued receipt. */
 export function recordPayment(services: Services, documentId: string, input: PaymentInput): string {

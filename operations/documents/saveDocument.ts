@@ -12,12 +12,13 @@ import {
 import { AppError } from '@/domain/errors';
 import { parseInput } from '@/domain/fieldSchemas';
 
-import { insertClient } from '../clients';
+import { resolveClientId } from '../clients';
 import { getTimestamp, getToday } from '../clock';
 import { commitChange } from '../commitChange';
 import { deleteUnreferencedImages } from '../fileCleanup';
 import { addItemsToPriceList } from '../priceList';
 import type { Services } from '../services';
+
 import {
   assertNoErrors,
   buildStoredContent,
@@ -35,11 +36,9 @@ export function saveDocument(services: Services, uncheckedInput: DocumentInput):
   const storedDocument = repository.findDocument(input.id);
 
   commitChange(services, () => {
-    const { client } = input;
-    if (client && !repository.findClient(client.id))
-      insertClient(services, client.id, { ...client, notes: '' });
-    if (storedDocument) editDocument(services, storedDocument, input);
-    else createDocument(services, input);
+    const clientId = input.client && resolveClientId(services, input.client);
+    if (storedDocument) editDocument(services, storedDocument, input, clientId);
+    else createDocument(services, input, clientId);
     addItemsToPriceList(services, input.currency, input.items, storedDocument?.items ?? []);
     repository.deleteEditorDraft(input.id);
   });
@@ -47,16 +46,20 @@ export function saveDocument(services: Services, uncheckedInput: DocumentInput):
   if (storedDocument) deleteUnreferencedImages(services, listDocumentImagePaths(storedDocument));
 }
 
-function createDocument(services: Services, input: DocumentInput): void {
-  const draft = createNumberedDraft(services, { ...input, clientId: input.client?.id ?? null }, input);
+function createDocument(services: Services, input: DocumentInput, clientId: string | null): void {
+  const draft = createNumberedDraft(services, { ...input, clientId }, input);
   services.repository.insertDocuments([{ ...draft, id: input.id, signaturePath: input.newSignaturePath }]);
   storeLastUsedValues(services, input);
 }
 
-function editDocument(services: Services, stored: StoredDocument, input: DocumentInput): void {
+function editDocument(
+  services: Services,
+  stored: StoredDocument,
+  input: DocumentInput,
+  clientId: string | null,
+): void {
   const { repository } = services;
   assertActionAvailable(services, stored, 'edit');
-  const clientId = input.client?.id ?? null;
   const updatedAt = getTimestamp(services);
 
   if (clientId === stored.clientId && dequal(extractContent(input), extractContent(stored))) {

@@ -5,6 +5,7 @@ import { getTimestamp, getToday } from '../clock';
 import { commitChange } from '../commitChange';
 import { deleteUnreferencedImages } from '../fileCleanup';
 import type { Services } from '../services';
+
 import { activateIfDraft } from './documentSteps';
 import { assertActionAvailable, getDocument } from './readDocument';
 

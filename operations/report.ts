@@ -9,10 +9,10 @@ import { EXPORT_DIRECTORY } from './directories';
 import { loadImageSources } from './images';
 import type { Services } from './services';
 import { getCurrentPresentation } from './settings';
-import { PDF_MIME_TYPE, shareFile } from './shareFile';
 import { getPeriodFigures } from './summary';
 
-export async function shareReportPdf(services: Services, period: Period): Promise<void> {
+/** Returns the file's path, as createReportCsv does. */
+export async function createReportPdf(services: Services, period: Period): Promise<string> {
   const path = getReportPath(period, 'pdf');
   await runWithErrorCode('pdfFailed', async () => {
     const report = buildReport(services, period);
@@ -20,13 +20,13 @@ export async function shareReportPdf(services: Services, period: Period): Promis
     const images = await loadImageSources(services, logoPath ? [logoPath] : []);
     await services.printer.printPdf(renderReportHtml(report, images), path);
   });
-  await shareFile(services, path, PDF_MIME_TYPE);
+  return path;
 }
 
-export async function shareReportCsv(services: Services, period: Period): Promise<void> {
+export function createReportCsv(services: Services, period: Period): string {
   const path = getReportPath(period, 'csv');
   services.files.writeText(path, renderReportCsv(buildReport(services, period)));
-  await shareFile(services, path, 'text/csv');
+  return path;
 }
 
 function buildReport(services: Services, period: Period): Report {

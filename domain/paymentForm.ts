@@ -1,0 +1,57 @@
+import { z } from 'zod/v3';
+
+import type { DecimalResult } from './decimal';
+import type { DocumentListEntry } from './documentFilter';
+import { findPaymentError } from './documentGroup';
+import { amountCentsSchema, calendarDateSchema } from './fieldSchemas';
+import type { Locale } from './locale';
+import { calculatePercentage } from './money';
+import { getMoneyRule, getNumberRule, parseNumberInput } from './numberInput';
+import { PAYMENT_METHODS } from './settings';
+
+export const paymentInputSchema = z.object({
+  amountCents: amountCentsSchema,
+  paidDate: calendarDateSchema,
+  paymentMethod: z.enum(PAYMENT_METHODS),
+});
+export type PaymentInput = z.infer<typeof paymentInputSchema>;
+
+export const PAYMENT_UNITS = ['amount', 'percent'] as const;
+
+const paymentFormFields = paymentInputSchema
+  .omit({ amountCents: true })
+  .extend({ unit: z.enum(PAYMENT_UNITS), amount: z.string(), percent: z.string() });
+/** `amount` and `percent` are typed text; `unit` names the one that counts. */
+export type PaymentFormValues = z.infer<typeof paymentFormFields>;
+
+export type PayableDocument = Pick<DocumentListEntry, 'id' | 'currency' | 'totalCents' | 'balanceCents'>;
+
+/** A percentage is of the total, not of the balance. */
+export function parsePaymentAmount(
+  { unit, amount, percent }: Pick<PaymentFormValues, 'unit' | 'amount' | 'percent'>,
+  { currency, totalCents, balanceCents }: PayableDocument,
+  decimalSeparator: Locale['decimalSeparator'],
+): DecimalResult {
+  const result =
+    unit === 'amount'
+      ? parseNumberInput(amount, getMoneyRule(currency, decimalSeparator))
+      : parseNumberInput(percent, getNumberRule('percent', decimalSeparator));
+  if (result.value === undefined) return result;
+
+  const value = unit === 'amount' ? result.value : calculatePercentage(totalCents, result.value);
+  const errorCode = findPaymentError(value, balanceCents);
+  return errorCode ? { errorCode } : { value };
+}
+
+export function createPaymentFormSchema(
+  document: PayableDocument,
+  decimalSeparator: Locale['decimalSeparator'],
+): z.ZodEffects<typeof paymentFormFields, PaymentInput> {
+  return paymentFormFields.transform((values, context) => {
+    const { value: amountCents, errorCode } = parsePaymentAmount(values, document, decimalSeparator);
+    if (amountCents !== undefined)
+      return { amountCents, paidDate: values.paidDate, paymentMethod: values.paymentMethod };
+    context.addIssue({ code: 'custom', path: [values.unit], message: errorCode });
+    return z.NEVER;
+  });
+}
