@@ -10,19 +10,16 @@ export interface HtmlViewProps {
 }
 
 export interface DatePickerProps {
-  isOpen: boolean;
-  title: string;
-  /** `YYYY-MM-DD`, as is the argument of `onSelect`. */
+  /** `YYYY-MM-DD`, as is the argument of `onChange`. */
   value: string;
-  /** Called before `onClose` when the user chooses a date. */
-  onSelect: (date: string) => void;
-  onClose: () => void;
+  onChange: (date: string) => void;
 }
 
 /** The native views that an entry point passes to the root component. */
 export interface PlatformViews {
   HtmlView: ComponentType<HtmlViewProps>;
-  DatePicker: ComponentType<DatePickerProps>;
+  /** A view to show in a sheet, or a dialog of the system. */
+  datePicker: { Calendar: ComponentType<DatePickerProps> } | { openDialog: (props: DatePickerProps) => void };
   /** Returns a base64 PNG of a mounted view that holds one Svg, with a transparent background. */
   captureView: (view: View, sizePixels: { width: number; height: number }) => Promise<string>;
 }

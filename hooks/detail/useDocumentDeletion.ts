@@ -1,0 +1,51 @@
+import { useFormatter, useMessages } from '@/context/locale';
+import { useServices } from '@/context/services';
+import { calculatePaymentState, findPayableDocument } from '@/domain/documentGroup';
+import { commonMessages } from '@/i18n/messages/common';
+import { detailMessages } from '@/i18n/messages/detail';
+import { deleteDocument } from '@/operations/documents/deleteDocument';
+import type { DocumentDetail } from '@/operations/documents/readDocument';
+import { askConfirmation } from '@/store/dialogStore';
+import { showSuccess } from '@/store/toastStore';
+
+import { useAction, type Action } from '../useAction';
+
+/** Asks first, and names what the delete does to the linked documents. */
+export function useDocumentDeletion({ document, group, payment }: DocumentDetail): Action {
+  const services = useServices();
+  const common = useMessages(commonMessages);
+  const messages = useMessages(detailMessages);
+  const { formatMoney } = useFormatter();
+
+  function describeEffects(): string {
+    const otherMembers = group.filter(({ id }) => id !== document.id);
+    const payableDocument = document.type === 'receipt' ? findPayableDocument(otherMembers) : undefined;
+    const balanceRiseCents = calculatePaymentState(otherMembers).balanceCents - payment.balanceCents;
+    const original = otherMembers.find(({ id }) => id === document.reissueOf);
+    const sentences = [
+      messages.deleteBody,
+      otherMembers.length > 0 &&
+        messages.deleteKeepsLinked(otherMembers.map(({ number }) => number).join(', ')),
+      payableDocument &&
+        balanceRiseCents > 0 &&
+        messages.deleteRaisesBalance(
+          payableDocument.number,
+          formatMoney(balanceRiseCents, document.currency),
+        ),
+      original && messages.deleteKeepsReplaced(original.number),
+    ];
+    return sentences.filter(Boolean).join(' ');
+  }
+
+  return useAction(async () => {
+    const question = {
+      title: messages.deleteTitle(document.number),
+      body: describeEffects(),
+      confirmLabel: common.delete,
+      isDestructive: true,
+    };
+    if (!(await askConfirmation(question))) return;
+    deleteDocument(services, document.id);
+    showSuccess(messages.deleted);
+  });
+}

@@ -1,0 +1,56 @@
+import { useCallback, useRef, useState } from 'react';
+
+import { useServices } from '@/context/services';
+import { getErrorCode, isUnexpectedError } from '@/domain/errors';
+import { showError } from '@/store/toastStore';
+
+// A synchronous operation has finished before the second tap of a double tap lands.
+const DOUBLE_TAP_WINDOW_MS = 500;
+
+export interface Action<Arguments extends unknown[] = []> {
+  run: (...taskArguments: Arguments) => void;
+  isRunning: boolean;
+}
+
+/** Returns the one function that turns a failure into the message that the user sees. */
+export function useErrorReporter(): (error: unknown) => void {
+  const { logError } = useServices();
+  return useCallback(
+    (error) => {
+      const errorCode = getErrorCode(error);
+      if (errorCode !== 'cancelled') showError(errorCode);
+      if (isUnexpectedError(error)) logError(error);
+    },
+    [logError],
+  );
+}
+
+/** Wraps what a button does: a double tap runs `task` once, and a failure is shown and can be retried. */
+export function useAction<Arguments extends unknown[]>(
+  task: (...taskArguments: Arguments) => void | Promise<void>,
+): Action<Arguments> {
+  const reportError = useErrorReporter();
+  const isLocked = useRef(false);
+  const [isRunning, setIsRunning] = useState(false);
+
+  async function runTask(taskArguments: Arguments): Promise<void> {
+    isLocked.current = true;
+    setIsRunning(true);
+    try {
+      await task(...taskArguments);
+      setTimeout(() => (isLocked.current = false), DOUBLE_TAP_WINDOW_MS);
+    } catch (error) {
+      isLocked.current = false;
+      reportError(error);
+    } finally {
+      setIsRunning(false);
+    }
+  }
+
+  return {
+    isRunning,
+    run(...taskArguments) {
+      if (!isLocked.current) void runTask(taskArguments);
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
+import { useForm, useFormContext, type UseFormReturn } from 'react-hook-form';
+
+import { useServices } from '@/context/services';
+import { extractParty } from '@/domain/party';
+import { profileFormSchema, type ProfileFormValues } from '@/domain/partyForm';
+import { importLogo } from '@/operations/images';
+import { updateProfile } from '@/operations/profile';
+
+import { useAction, type Action } from './useAction';
+import { useImagePicker } from './usePickers';
+import { useProfile } from './useStoredData';
+
+export function useProfileForm(): UseFormReturn<ProfileFormValues> {
+  const profile = useProfile();
+  return useForm({
+    resolver: zodResolver(profileFormSchema),
+    defaultValues: { ...extractParty(profile), currency: profile.currency },
+  });
+}
+
+/** Picks and saves the logo. The enclosing form is stored meanwhile, because Android may end the app. */
+export function useLogoPicker(): Action {
+  const services = useServices();
+  const { flags, logError } = services;
+  const { getValues, reset } = useFormContext<ProfileFormValues>();
+  const pickImages = useImagePicker('logo', async ([image]) => {
+    if (image) updateProfile(services, { logoPath: await importLogo(services, image) });
+  });
+
+  useEffect(() => {
+    async function restoreForm(): Promise<void> {
+      const storedJson = await flags.getFlag('profileFormDraft');
+      if (storedJson === null) return;
+      reset(JSON.parse(storedJson), { keepDefaultValues: true });
+      await flags.removeFlag('profileFormDraft');
+    }
+    restoreForm().catch(logError);
+  }, [flags, logError, reset]);
+
+  return useAction(async () => {
+    await flags.setFlag('profileFormDraft', JSON.stringify(getValues()));
+    try {
+      await pickImages(1);
+    } finally {
+      await flags.removeFlag('profileFormDraft');
+    }
+  });
+}

@@ -1,0 +1,120 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { findTotalChangeError } from '@/domain/documentGroup';
+import type { DocumentErrors } from '@/domain/documentInput';
+import {
+  calculateDraftTotals,
+  findDraftErrors,
+  hasDraftChanged,
+  hasSamePrintedFields,
+  type EditorDraft,
+  type EditorItem,
+} from '@/domain/editorDraft';
+import type { ErrorCode } from '@/domain/errors';
+import type { EditorSession } from '@/operations/documents/editorSession';
+
+export interface EditorState extends EditorSession {
+  /** Empty until a save is rejected; from then on it follows the draft. */
+  errors: DocumentErrors;
+  /** Whether an edit removed a signature that was drawn in this editor. */
+  wasSignatureCleared: boolean;
+  /** Set once the work is saved or discarded, so that no late autosave brings it back. */
+  isClosed: boolean;
+  updateDraft: (change: Partial<EditorDraft>) => void;
+  /** Adds the item, or replaces the one with its key. */
+  saveItem: (item: EditorItem) => void;
+  removeItem: (key: string) => void;
+  moveItem: (sourceIndex: number, targetIndex: number) => void;
+  validateDraft: (isSharing: boolean) => DocumentErrors;
+}
+
+export type EditorStore = StoreApi<EditorState>;
+
+export function createEditorStore(session: EditorSession): EditorStore {
+  return createStore<EditorState>((set, get) => {
+    let findErrors: (draft: EditorDraft) => DocumentErrors = () => ({});
+
+    function updateDraft(change: Partial<EditorDraft>): void {
+      const previousDraft = get().draft;
+      const draft = { ...previousDraft, ...change };
+      const clearsSignature =
+        previousDraft.newSignaturePath !== null && !hasSamePrintedFields(previousDraft, draft);
+      if (clearsSignature) draft.newSignaturePath = null;
+      set({
+        draft,
+        errors: findErrors(draft),
+        wasSignatureCleared: clearsSignature || get().wasSignatureCleared,
+      });
+    }
+
+    return {
+      ...session,
+      errors: {},
+      wasSignatureCleared: false,
+      isClosed: false,
+      updateDraft,
+
+      saveItem(item) {
+        const { items } = get().draft;
+        const isNew = !items.some(({ key }) => key === item.key);
+        updateDraft({
+          items: isNew ? [...items, item] : items.map((other) => (other.key === item.key ? item : other)),
+        });
+      },
+
+      removeItem(key) {
+        updateDraft({ items: get().draft.items.filter((item) => item.key !== key) });
+      },
+
+      moveItem(sourceIndex, targetIndex) {
+        const items = [...get().draft.items];
+        items.splice(Math.max(0, targetIndex), 0, ...items.splice(sourceIndex, 1));
+        updateDraft({ items });
+      },
+
+      validateDraft(isSharing) {
+        const mustBeComplete = isSharing || !isEditingDraft(session);
+        findErrors = (draft) => ({
+          total: findGroupError(session, draft),
+          ...findDraftErrors(draft, mustBeComplete),
+        });
+        set({ errors: findErrors(get().draft) });
+        return get().errors;
+      },
+    };
+  });
+}
+
+function findGroupError({ storedDocument, group }: EditorSession, draft: EditorDraft): ErrorCode | undefined {
+  return (
+    storedDocument && findTotalChangeError(storedDocument, calculateDraftTotals(draft).totalCents, group)
+  );
+}
+
+export function isEditingDraft({ storedDocument }: EditorSession): boolean {
+  return storedDocument === undefined || storedDocument.status === 'draft';
+}
+
+export function hasUnsavedChanges({ draft, initialDraft }: EditorState): boolean {
+  return hasDraftChanged(draft, initialDraft);
+}
+
+/** The issuer's signature that a save would leave on the document. */
+export function selectSignaturePath({ draft, initialDraft, storedDocument }: EditorState): string | null {
+  const storedPath = storedDocument?.signaturePath ?? null;
+  return (
+    draft.newSignaturePath ?? (storedPath && hasSamePrintedFields(draft, initialDraft) ? storedPath : null)
+  );
+}
+
+export function selectSignatureWarning(
+  state: EditorState,
+): 'approvalCleared' | 'signatureCleared' | undefined {
+  const { draft, initialDraft, storedDocument, wasSignatureCleared } = state;
+  if (storedDocument?.clientApproval && !hasSamePrintedFields(draft, initialDraft)) return 'approvalCleared';
+  const wasSigned = wasSignatureCleared || Boolean(storedDocument?.signaturePath);
+  return wasSigned && selectSignaturePath(state) === null ? 'signatureCleared' : undefined;
+}
+
+/** The open editors by document id, so that the signature route can reach the one below it. */
+export const openEditorStores = new Map<string, EditorStore>();
