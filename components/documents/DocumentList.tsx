@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { CardList } from '@/components/ui/CardList';
+import { useFormatter } from '@/context/locale';
+import type { DocumentFilter } from '@/domain/documentFilter';
+import { useDocumentPages } from '@/hooks/usePagedLists';
+import { capitalizeText } from '@/i18n/formatter';
+
+import { DocumentRow, type DocumentRowOptions } from './DocumentRow';
+
+interface DocumentListProps extends DocumentRowOptions {
+  /** Must keep its identity between renders. */
+  filter: DocumentFilter;
+  header: ReactNode;
+  emptyState: ReactElement;
+  bottomClearance?: number;
+}
+
+/** The documents that match `filter`, newest first, in month sections. */
+export function DocumentList({
+  filter,
+  showsDescription,
+  showsBalance,
+  ...listProps
+}: DocumentListProps): ReactElement {
+  const { formatDate } = useFormatter();
+  return (
+    <CardList
+      {...useDocumentPages(filter)}
+      {...listProps}
+      queryKey={filter}
+      getSectionTitle={(entry) => capitalizeText(formatDate(entry.issueDate, 'monthAndYear'))}
+      renderRow={(entry) => (
+        <DocumentRow entry={entry} showsDescription={showsDescription} showsBalance={showsBalance} />
+      )}
+    />
+  );
+}

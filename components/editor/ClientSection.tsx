@@ -1,0 +1,132 @@
+import { useCallback, useState, type ReactElement } from 'react';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { FieldError } from '@/components/ui/FieldError';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { TextField } from '@/components/ui/TextField';
+import { useMessages } from '@/context/locale';
+import { useServices } from '@/context/services';
+import { createEmptyParty, extractParty, type Client, type Party } from '@/domain/party';
+import { useDraftField, useEditorState } from '@/hooks/editor/useEditorState';
+import { useContactPicker } from '@/hooks/usePickers';
+import { useQuery } from '@/hooks/useQuery';
+import { useSheet } from '@/hooks/useSheet';
+import { useProfile } from '@/hooks/useStoredData';
+import { commonMessages } from '@/i18n/messages/common';
+import { editorMessages } from '@/i18n/messages/editor';
+import { termMessages } from '@/i18n/messages/terms';
+import { findMatchingClient, listClientSuggestions } from '@/operations/clients';
+import type { Services } from '@/operations/services';
+import { showError } from '@/store/toastStore';
+
+import { ClientPickerSheet } from './ClientPickerSheet';
+
+export function ClientSection(): ReactElement {
+  const services = useServices();
+  const common = useMessages(commonMessages);
+  const terms = useMessages(termMessages);
+  const messages = useMessages(editorMessages);
+  const [client, setClient] = useDraftField('client');
+  const errorCode = useEditorState((state) => state.errors.client);
+  const isLocked = useEditorState((state) => state.group.length > 1);
+  const country = useProfile().address.country;
+  const clientSheet = useSheet();
+  const [isTyping, setIsTyping] = useState(!client?.name);
+  const name = client?.name ?? '';
+
+  function chooseClient(chosenClient: Party & { id: string }): void {
+    setClient({ ...extractParty(chosenClient), id: chosenClient.id });
+    setIsTyping(false);
+  }
+
+  function clearClient(): void {
+    setClient(null);
+    setIsTyping(true);
+  }
+
+  function chooseMatchingClient(): void {
+    const matchingClient = client && findMatchingClient(services, client);
+    if (matchingClient) chooseClient(matchingClient);
+  }
+
+  const pickContact = useContactPicker((contact) =>
+    chooseClient(findMatchingClient(services, contact) ?? { ...contact, id: services.createId() }),
+  );
+
+  const pickerButtons = (
+    <>
+      <IconButton
+        label={messages.fromContacts}
+        icon="person-add-outline"
+        color="link"
+        onPress={pickContact.run}
+      />
+      <IconButton label={messages.chooseClient} icon="list-outline" color="link" onPress={clientSheet.open} />
+    </>
+  );
+
+  return (
+    <>
+      {client && !isTyping ? (
+        <>
+          <Card>
+            <ListRow
+              title={name}
+              subtitle={client.phone || client.email}
+              isTitleBold
+              leading={<Avatar name={name} />}
+              actionLabel={isLocked ? undefined : common.change}
+              trailing={isLocked ? <Icon name="link-outline" color="textMuted" /> : undefined}
+              onPress={isLocked ? () => showError('clientSharedByGroup') : clearClient}
+            />
+          </Card>
+          <FieldError errorCode={errorCode} />
+        </>
+      ) : (
+        <>
+          <TextField
+            label={terms.client}
+            placeholder={messages.clientPlaceholder}
+            value={name}
+            errorCode={errorCode}
+            autoCapitalize="words"
+            autoCorrect={false}
+            returnKeyType="done"
+            trailing={pickerButtons}
+            onChangeText={(text) =>
+              setClient({ ...createEmptyParty(country), id: client?.id ?? services.createId(), name: text })
+            }
+            onSubmitEditing={chooseMatchingClient}
+          />
+          <ClientSuggestions searchText={name} onSelect={chooseClient} />
+        </>
+      )}
+      <ClientPickerSheet sheet={clientSheet} onSelect={chooseClient} />
+    </>
+  );
+}
+
+function ClientSuggestions({
+  searchText,
+  onSelect,
+}: {
+  searchText: string;
+  onSelect: (client: Client) => void;
+}): ReactElement | null {
+  const clients = useQuery(
+    useCallback((services: Services) => listClientSuggestions(services, searchText), [searchText]),
+  );
+  if (clients.length === 0) return null;
+  return (
+    <ChipRow>
+      {clients.map((client) => (
+        <Chip key={client.id} icon="person-outline" label={client.name} onPress={() => onSelect(client)} />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,115 @@
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { Amount } from '@/components/ui/Amount';
+import { Caption } from '@/components/ui/Caption';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useFormatter, useMessages } from '@/context/locale';
+import type { EditorItem } from '@/domain/editorDraft';
+import { calculateLineTotal } from '@/domain/money';
+import { editorMessages } from '@/i18n/messages/editor';
+import { SHADOWS } from '@/theme/colors';
+
+export interface ItemDrag {
+  sourceIndex: number;
+  targetIndex: number;
+  rowHeight: number;
+}
+
+interface ItemRowProps {
+  item: EditorItem;
+  index: number;
+  currency: string;
+  /** How far the row moves aside for a dragged row. */
+  displacement: number;
+  onEdit: (item: EditorItem) => void;
+  onDrag: (drag: ItemDrag | null) => void;
+  onMove: (sourceIndex: number, targetIndex: number) => void;
+}
+
+const INITIAL_ROW_HEIGHT = 62;
+
+/** Both text lines are single lines, so every row has the same height at any text size. */
+export const ItemRow = memo(function ItemRow({
+  item,
+  index,
+  currency,
+  displacement,
+  onEdit,
+  onDrag,
+  onMove,
+}: ItemRowProps): ReactElement {
+  const messages = useMessages(editorMessages);
+  const { formatMoney, formatQuantity, formatTaxRate } = useFormatter();
+  const [rowHeight, setRowHeight] = useState(INITIAL_ROW_HEIGHT);
+  const [dragOffset, setDragOffset] = useState<number | null>(null);
+
+  const dragGesture = useMemo(() => {
+    const getTargetIndex = (offset: number): number => index + Math.round(offset / rowHeight);
+    // The short distance lets the handle win against the scroll view.
+    return Gesture.Pan()
+      .runOnJS(true)
+      .minDistance(1)
+      .onUpdate(({ translationY }) => {
+        setDragOffset(translationY);
+        onDrag({ sourceIndex: index, targetIndex: getTargetIndex(translationY), rowHeight });
+      })
+      .onFinalize(({ translationY }, didComplete) => {
+        setDragOffset(null);
+        onDrag(null);
+        if (didComplete) onMove(index, getTargetIndex(translationY));
+      });
+  }, [index, rowHeight, onDrag, onMove]);
+
+  const priceText = `${formatQuantity(item.quantityThousandths, item.unit)} × ${formatMoney(item.unitPriceCents, currency)}`;
+  const caption = item.taxRate ? `${priceText} · ${formatTaxRate(item.taxRate)}` : priceText;
+  const lineTotalCents = calculateLineTotal(item);
+
+  return (
+    <View
+      className="flex-row border-b border-border bg-surface"
+      style={[
+        { transform: [{ translateY: dragOffset ?? displacement }] },
+        dragOffset !== null && { zIndex: 1, boxShadow: SHADOWS.floating },
+      ]}
+      onLayout={(event) => setRowHeight(event.nativeEvent.layout.height)}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View
+          accessible
+          collapsable={false}
+          accessibilityRole="adjustable"
+          aria-label={messages.reorder(item.description)}
+          accessibilityActions={[
+            { name: 'increment', label: messages.moveUp },
+            { name: 'decrement', label: messages.moveDown },
+          ]}
+          onAccessibilityAction={(event) =>
+            onMove(index, index + (event.nativeEvent.actionName === 'increment' ? -1 : 1))
+          }
+          className="w-12 items-center justify-center"
+        >
+          <Icon name="reorder-two-outline" color="textMuted" />
+        </View>
+      </GestureDetector>
+      <Pressable
+        role="button"
+        aria-label={`${item.description}, ${caption}, ${formatMoney(lineTotalCents, currency)}`}
+        onPress={() => onEdit(item)}
+        className="min-h-[61px] flex-1 flex-row items-center gap-3 py-2 pr-3.5 active:opacity-60"
+      >
+        <View className="flex-1">
+          <Text weight="semibold" numberOfLines={1}>
+            {item.description}
+          </Text>
+          <Caption numberOfLines={1} adjustsFontSizeToFit>
+            {caption}
+          </Caption>
+        </View>
+        <Amount amountCents={lineTotalCents} currency={currency} />
+      </Pressable>
+    </View>
+  );
+});

@@ -1,0 +1,62 @@
+import { memo, useCallback, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/FieldError';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useMessages } from '@/context/locale';
+import type { EditorItem } from '@/domain/editorDraft';
+import { createItemForm } from '@/domain/itemForm';
+import { useEditorState, useEditorStore } from '@/hooks/editor/useEditorState';
+import { useNewItemStarter } from '@/hooks/editor/useItemForm';
+import { useSheet } from '@/hooks/useSheet';
+import { editorMessages } from '@/i18n/messages/editor';
+
+import { ItemSheet } from './ItemSheet';
+import { SortableItemList } from './SortableItemList';
+
+/** Memoized and subscribed to the items alone, so that typing elsewhere re-renders no row. */
+export const ItemSection = memo(function ItemSection(): ReactElement {
+  const store = useEditorStore();
+  const messages = useMessages(editorMessages);
+  const errorCode = useEditorState((state) => state.errors.items);
+  const startNewItem = useNewItemStarter();
+  const itemSheet = useSheet();
+  const { open: openSheet } = itemSheet;
+
+  const editItem = useCallback(
+    (item: EditorItem) => {
+      const { draft, updateDraft } = store.getState();
+      updateDraft({ itemForm: createItemForm(item, draft) });
+      openSheet();
+    },
+    [store, openSheet],
+  );
+
+  function addItem(): void {
+    if (startNewItem()) openSheet();
+  }
+
+  return (
+    <>
+      <SectionTitle title={messages.items} />
+      <Card>
+        <View>
+          <SortableItemList onEdit={editItem} />
+          <ListRow
+            title={messages.addItem}
+            titleColor="link"
+            isTitleBold
+            leading={<Icon name="add-circle" color="link" />}
+            trailing={null}
+            onPress={addItem}
+          />
+        </View>
+      </Card>
+      <FieldError errorCode={errorCode} />
+      <ItemSheet sheet={itemSheet} />
+    </>
+  );
+});

@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { TextField } from '@/components/ui/TextField';
+import { useMessages } from '@/context/locale';
+import { useServices } from '@/context/services';
+import { usePalette } from '@/context/theme';
+import { createJobDetails } from '@/domain/documentContent';
+import { useDraftField } from '@/hooks/editor/useEditorState';
+import { usePhotoPicker } from '@/hooks/editor/usePhotoPicker';
+import { commonMessages } from '@/i18n/messages/common';
+import { editorMessages } from '@/i18n/messages/editor';
+import { termMessages } from '@/i18n/messages/terms';
+
+import { JobDetailsFields } from './JobDetailsFields';
+import { PhotoFields } from './PhotoFields';
+import { SignatureRow } from './SignatureRow';
+
+/** Signature, notes, job details and photos. Each is one row until it is used. */
+export function OptionalSections(): ReactElement {
+  const { repository } = useServices();
+  const common = useMessages(commonMessages);
+  const terms = useMessages(termMessages);
+  const messages = useMessages(editorMessages);
+  const [notes, setNotes] = useDraftField('notes');
+  const [jobDetails, setJobDetails] = useDraftField('jobDetails');
+  const [areNotesShown, setAreNotesShown] = useState(notes !== '');
+  const addPhotos = usePhotoPicker();
+  const palette = usePalette();
+
+  const addJobDetails = (): void =>
+    setJobDetails(createJobDetails(repository.getProfile().address.country, repository.getSettings()));
+
+  return (
+    <>
+      <Card>
+        <SignatureRow />
+        {!areNotesShown && (
+          <ListRow
+            title={terms.notes}
+            leading={<Icon name="chatbox-outline" />}
+            actionLabel={common.add}
+            onPress={() => setAreNotesShown(true)}
+          />
+        )}
+        {!jobDetails && (
+          <ListRow
+            title={messages.jobDetails}
+            leading={<Icon name="construct-outline" />}
+            actionLabel={common.add}
+            onPress={addJobDetails}
+          />
+        )}
+        <ListRow
+          title={terms.photos}
+          leading={
+            addPhotos.isRunning ? <ActivityIndicator color={palette.link} /> : <Icon name="images-outline" />
+          }
+          actionLabel={common.add}
+          onPress={addPhotos.run}
+        />
+      </Card>
+      <PhotoFields />
+      {areNotesShown && (
+        <TextField
+          multiline
+          autoFocus={notes === ''}
+          limit="notes"
+          label={terms.notes}
+          value={notes}
+          onChangeText={setNotes}
+        />
+      )}
+      {jobDetails && <JobDetailsFields jobDetails={jobDetails} onChange={setJobDetails} />}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { useFormatter } from '@/context/locale';
+import type { PriceListEntry } from '@/domain/priceList';
+import type { IconName } from '@/theme/icons';
+
+interface PriceListRowProps {
+  entry: PriceListEntry;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+export function PriceListRow({ entry, icon, onPress }: PriceListRowProps): ReactElement {
+  const { formatMoney } = useFormatter();
+  const priceText = [formatMoney(entry.unitPriceCents, entry.currency), entry.unit]
+    .filter(Boolean)
+    .join(' / ');
+  return (
+    <ListRow
+      title={entry.description}
+      maxLineCount={2}
+      leading={icon && <Icon name={icon} size={18} color="textMuted" />}
+      trailing={
+        <Text size="label" color="textMuted">
+          {priceText}
+        </Text>
+      }
+      trailingLabel={priceText}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,146 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+
+import { AmountRow } from '@/components/ui/AmountRow';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DateField } from '@/components/ui/DateField';
+import { FieldRow } from '@/components/ui/FieldRow';
+import { FormField } from '@/components/ui/FormField';
+import { listOptions } from '@/components/ui/options';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
+import { useLocale, useMessages } from '@/context/locale';
+import { useServices } from '@/context/services';
+import { formatNumberInput, getMoneyRule, getNumberRule } from '@/domain/numberInput';
+import {
+  createPaymentFormSchema,
+  parsePaymentAmount,
+  PAYMENT_UNITS,
+  type PayableDocument,
+  type PaymentFormValues,
+  type PaymentInput,
+} from '@/domain/paymentForm';
+import type { PaymentMethod } from '@/domain/settings';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import type { SheetController } from '@/hooks/useSheet';
+import { useSettings } from '@/hooks/useStoredData';
+import { useToday } from '@/hooks/useToday';
+import { editorMessages } from '@/i18n/messages/editor';
+import { paymentMessages } from '@/i18n/messages/payment';
+import { termMessages } from '@/i18n/messages/terms';
+import { recordPayment } from '@/operations/documents/recordPayment';
+import { showSuccess } from '@/store/toastStore';
+
+import { PaymentMethodField } from './PaymentMethodField';
+
+export interface PaymentFormRequest {
+  document: PayableDocument;
+  // These replace the defaults: the balance, today and the last method.
+  amountCents?: number;
+  paidDate?: string | null;
+  paymentMethod?: PaymentMethod | null;
+}
+
+interface PaymentSheetProps {
+  sheet: SheetController;
+  request: PaymentFormRequest | undefined;
+  /** Called once the sheet has closed. */
+  onRecorded: (receiptId: string) => void;
+}
+
+/** Mark paid and Convert to receipt. */
+export function PaymentSheet({ sheet, request, onRecorded }: PaymentSheetProps): ReactElement {
+  const messages = useMessages(paymentMessages);
+  return (
+    <Sheet sheet={sheet} title={messages.title} kind="form">
+      {request && (
+        <PaymentForm request={request} onRecorded={(receiptId) => sheet.close(() => onRecorded(receiptId))} />
+      )}
+    </Sheet>
+  );
+}
+
+function PaymentForm({
+  request,
+  onRecorded,
+}: {
+  request: PaymentFormRequest;
+  onRecorded: (receiptId: string) => void;
+}): ReactElement {
+  const services = useServices();
+  const terms = useMessages(termMessages);
+  const messages = useMessages(paymentMessages);
+  const unitLabels = useMessages(editorMessages).discountTypes;
+  const { decimalSeparator } = useLocale();
+  const { lastPaymentMethod } = useSettings();
+  const today = useToday();
+  // The payment changes the balance while the sheet is still closing.
+  const [document] = useState(request.document);
+  const { currency, balanceCents } = document;
+  const moneyRule = getMoneyRule(currency, decimalSeparator);
+
+  const form = useForm<PaymentFormValues, unknown, PaymentInput>({
+    resolver: zodResolver(createPaymentFormSchema(document, decimalSeparator)),
+    defaultValues: {
+      unit: 'amount',
+      amount: formatNumberInput(request.amountCents ?? balanceCents, moneyRule),
+      percent: '',
+      paidDate: request.paidDate ?? today,
+      paymentMethod: request.paymentMethod ?? lastPaymentMethod,
+    },
+  });
+  const [unit, amount, percent, paidDate, paymentMethod] = useWatch({
+    control: form.control,
+    name: ['unit', 'amount', 'percent', 'paidDate', 'paymentMethod'],
+  });
+  const amountCents = parsePaymentAmount({ unit, amount, percent }, document, decimalSeparator).value;
+
+  const submitForm = useFormSubmit(form, (payment) => {
+    onRecorded(recordPayment(services, document.id, payment));
+    showSuccess(messages.receiptIssued);
+  });
+
+  return (
+    <FormProvider {...form}>
+      <SegmentedControl
+        options={listOptions(PAYMENT_UNITS, unitLabels)}
+        value={unit}
+        onChange={(value) => form.setValue('unit', value)}
+      />
+      {unit === 'amount' && (
+        <FormField name="amount" label={terms.amountReceived} rule={moneyRule} returnKeyType="done" />
+      )}
+      {unit === 'percent' && (
+        <FormField
+          name="percent"
+          label={messages.percentOfTotal}
+          rule={getNumberRule('percent', decimalSeparator)}
+          autoFocus
+          returnKeyType="done"
+        />
+      )}
+      <FieldRow weights={[4, 5]}>
+        <DateField
+          label={terms.paidDate}
+          value={paidDate}
+          onChange={(date) => form.setValue('paidDate', date)}
+        />
+        <PaymentMethodField
+          value={paymentMethod}
+          onChange={(method) => form.setValue('paymentMethod', method)}
+        />
+      </FieldRow>
+      <Card>
+        <AmountRow title={terms.types.receipt} amountCents={amountCents ?? 0} currency={currency} />
+        <AmountRow
+          title={amountCents ? messages.remainingAfter : messages.remaining}
+          amountCents={balanceCents - (amountCents ?? 0)}
+          currency={currency}
+        />
+      </Card>
+      <Button icon="receipt-outline" label={messages.issueReceipt} onPress={submitForm} />
+    </FormProvider>
+  );
+}

@@ -1,0 +1,17 @@
+import '@/global.css';
+
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AppProviders, type AppProvidersProps } from './AppProviders';
+
+const routeContext = require.context('../../app');
+
+/** What each entry point renders, with its own services and views. */
+export function AppRoot(props: AppProvidersProps): ReactElement {
+  return (
+    <AppProviders {...props}>
+      <ExpoRoot context={routeContext} />
+    </AppProviders>
+  );
+}

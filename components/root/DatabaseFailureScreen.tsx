@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FieldError } from '@/components/ui/FieldError';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenBody } from '@/components/ui/ScreenBody';
+import { useMessages } from '@/context/locale';
+import type { ErrorCode } from '@/domain/errors';
+import { commonMessages } from '@/i18n/messages/common';
+import { failureMessages } from '@/i18n/messages/failures';
+import type { PlatformServices } from '@/operations/services';
+
+interface DatabaseFailureScreenProps {
+  services: PlatformServices;
+  onRetry: () => void;
+}
+
+/** Offers no reset: the database file is the user's only copy of their data. */
+export function DatabaseFailureScreen({ services, onRetry }: DatabaseFailureScreenProps): ReactElement {
+  const messages = useMessages(failureMessages);
+  const common = useMessages(commonMessages);
+  const [errorCode, setErrorCode] = useState<ErrorCode>();
+
+  function shareDatabaseFile(): void {
+    setErrorCode(undefined);
+    services.database.shareDatabaseFile().catch((error: unknown) => {
+      services.logError(error);
+      setErrorCode('shareFailed');
+    });
+  }
+
+  const footer = (
+    <>
+      <FieldError errorCode={errorCode} />
+      <Button
+        label={messages.shareDatabase}
+        variant="secondary"
+        icon="share-outline"
+        onPress={shareDatabaseFile}
+      />
+      <Button label={common.retry} onPress={onRetry} />
+    </>
+  );
+  return (
+    <Screen>
+      <ScreenBody footer={footer}>
+        <View className="pt-24">
+          <EmptyState
+            icon="server-outline"
+            tone="danger"
+            title={messages.databaseTitle}
+            hint={messages.databaseHint}
+          />
+        </View>
+      </ScreenBody>
+    </Screen>
+  );
+}
