@@ -1,0 +1,1 @@
+export { DefaultNotesScreen as default } from '@/components/settings/DefaultNotesScreen';

@@ -1,0 +1,1 @@
+export { DocumentStyleScreen as default } from '@/components/settings/DocumentStyleScreen';

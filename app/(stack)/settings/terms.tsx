@@ -1,0 +1,1 @@
+export { TermDaysScreen as default } from '@/components/settings/TermDaysScreen';

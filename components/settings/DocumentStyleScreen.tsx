@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { PreviewCard } from '@/components/detail/PreviewCard';
+import { Card } from '@/components/ui/Card';
+import { Hint } from '@/components/ui/Hint';
+import { Icon } from '@/components/ui/Icon';
+import { listOptions } from '@/components/ui/options';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenBody } from '@/components/ui/ScreenBody';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { useMessages } from '@/context/locale';
+import { STYLE_NAMES, type DocumentStyle } from '@/domain/settings';
+import { useQuery } from '@/hooks/useQuery';
+import { useSettingsUpdater } from '@/hooks/useSettingsUpdater';
+import { useSettings } from '@/hooks/useStoredData';
+import { settingsMessages } from '@/i18n/messages/settings';
+import { buildStylePreview } from '@/operations/stylePreview';
+import { DOCUMENT_ACCENTS } from '@/theme/colors';
+
+export function DocumentStyleScreen(): ReactElement {
+  const messages = useMessages(settingsMessages);
+  const { documentStyle } = useSettings();
+  const changeSettings = useSettingsUpdater();
+  const changeStyle = (change: Partial<DocumentStyle>): void =>
+    changeSettings({ documentStyle: { ...documentStyle, ...change } });
+
+  return (
+    <Screen>
+      <StackHeader title={messages.documentStyle} />
+      <ScreenBody>
+        <PreviewCard printable={useQuery(buildStylePreview)} />
+        <SegmentedControl
+          options={listOptions(STYLE_NAMES, messages.styleNames)}
+          value={documentStyle.name}
+          onChange={(name) => changeStyle({ name })}
+        />
+        <Card>
+          <View role="radiogroup" className="flex-row flex-wrap p-2">
+            {DOCUMENT_ACCENTS.map(({ name, color }) => {
+              const isChecked = color === documentStyle.accentColor;
+              return (
+                <Pressable
+                  key={name}
+                  role="radio"
+                  aria-label={messages.accentNames[name]}
+                  aria-checked={isChecked}
+                  onPress={() => changeStyle({ accentColor: color })}
+                  className="h-[52px] w-1/5 items-center justify-center active:opacity-60"
+                >
+                  <View
+                    className="size-10 items-center justify-center rounded-full border-2 border-border"
+                    style={{ backgroundColor: color }}
+                  >
+                    {isChecked && <Icon name="checkmark" color="onBanner" />}
+                  </View>
+                </Pressable>
+              );
+            })}
+          </View>
+        </Card>
+        <Hint text={messages.styleHint} />
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { FieldRow } from '@/components/ui/FieldRow';
+import { FormField } from '@/components/ui/FormField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Hint } from '@/components/ui/Hint';
+import { listOptions } from '@/components/ui/options';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SelectField } from '@/components/ui/SelectField';
+import { useMessages } from '@/context/locale';
+import { useServices } from '@/context/services';
+import { formatIban } from '@/domain/bankTransfer';
+import { paymentInstructionsFormSchema } from '@/domain/paymentInstructionsForm';
+import { PIX_KEY_TYPES } from '@/domain/settings';
+import { useProfile, useSettings } from '@/hooks/useStoredData';
+import { partyMessages } from '@/i18n/messages/party';
+import { paymentMessages } from '@/i18n/messages/payment';
+import { termMessages } from '@/i18n/messages/terms';
+import { updateSettings } from '@/operations/settings';
+
+const PIX_KEYBOARDS = {
+  cpf: 'number-pad',
+  cnpj: 'default',
+  phone: 'phone-pad',
+  email: 'email-address',
+  random: 'default',
+} as const;
+
+export function PaymentInstructionsScreen(): ReactElement {
+  const services = useServices();
+  const terms = useMessages(termMessages);
+  const messages = useMessages(paymentMessages);
+  const cityLabel = useMessages(partyMessages).addressParts.city;
+  const { paymentInstructions } = useSettings();
+  const { address, currency } = useProfile();
+  const form = useForm({
+    resolver: zodResolver(paymentInstructionsFormSchema),
+    defaultValues: {
+      ...paymentInstructions,
+      pixCity: paymentInstructions.pixCity || address.city,
+      iban: formatIban(paymentInstructions.iban),
+    },
+  });
+  const { value: keyType, onChange: setKeyType } = useController({
+    control: form.control,
+    name: 'pixKeyType',
+  }).field;
+
+  const pixFields = (
+    <>
+      <SectionTitle title="Pix" />
+      <FieldRow>
+        <SelectField
+          label={messages.pixKeyType}
+          options={listOptions(PIX_KEY_TYPES, messages.pixKeyTypes)}
+          value={keyType}
+          onChange={setKeyType}
+        />
+        <FormField name="pixCity" label={cityLabel} autoCapitalize="words" />
+      </FieldRow>
+      <FormField
+        name="pixKey"
+        label={terms.pixKey}
+        hint={messages.pixHint}
+        keyboardType={PIX_KEYBOARDS[keyType]}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+    </>
+  );
+
+  return (
+    <FormScreen
+      title={messages.settingsTitle}
+      form={form}
+      onSave={(values) => updateSettings(services, { paymentInstructions: values })}
+    >
+      <Hint text={messages.settingsHint} />
+      {currency === 'BRL' && pixFields}
+      <SectionTitle title={terms.paymentMethods.transfer} />
+      <FormField
+        name="iban"
+        label="IBAN"
+        hint={messages.ibanHint}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormField name="bic" label={messages.bic} autoCapitalize="characters" autoCorrect={false} />
+      <FormField
+        multiline
+        name="freeText"
+        limit="description"
+        label={messages.freeText}
+        placeholder={messages.freeTextPlaceholder}
+      />
+      {currency !== 'BRL' && pixFields}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Amount } from '@/components/ui/Amount';
+import { Caption } from '@/components/ui/Caption';
+import { Icon } from '@/components/ui/Icon';
+import { useFormatter, useMessages } from '@/context/locale';
+import type { DocumentType } from '@/domain/document';
+import type { CurrencySum, Figure } from '@/domain/documentFilter';
+import { openFigure, type FigureFilter } from '@/hooks/navigation';
+import { termMessages } from '@/i18n/messages/terms';
+import { SHADOWS } from '@/theme/colors';
+
+const FIGURE_TYPES: Record<Figure, DocumentType> = {
+  quoted: 'quote',
+  accepted: 'quote',
+  invoiced: 'invoice',
+  open: 'invoice',
+  received: 'receipt',
+};
+
+interface FigureCardProps {
+  filter: FigureFilter;
+  sums: CurrencySum[];
+  /** Replaces the figure's name. */
+  title?: string;
+  /** Follows the document count. */
+  remark?: string | false;
+  isRemarkUrgent?: boolean;
+  isProminent?: boolean;
+}
+
+/** A sum that opens the list of its documents. */
+export function FigureCard({
+  filter,
+  sums,
+  title,
+  remark,
+  isRemarkUrgent = false,
+  isProminent = false,
+}: FigureCardProps): ReactElement {
+  const terms = useMessages(termMessages);
+  const { formatMoney } = useFormatter();
+  const name = title ?? terms.figures[filter.figure];
+  const documentCount = sums.reduce((count, sum) => count + sum.documentCount, 0);
+  const countText = terms.typeCounts[FIGURE_TYPES[filter.figure]](documentCount);
+  const amountTexts = sums.map((sum) => formatMoney(sum.amountCents, sum.currency));
+  const captionColor = isProminent ? 'onBanner' : 'textMuted';
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={[name, ...amountTexts, countText, remark].filter(Boolean).join(', ')}
+      onPress={() => openFigure(filter)}
+      className={`min-w-[45%] max-w-full grow gap-0.5 rounded-card p-3.5 active:opacity-70 ${isProminent ? 'w-full bg-banner' : 'bg-surface'}`}
+      style={{ boxShadow: SHADOWS.card }}
+    >
+      <View className="flex-row items-center justify-between">
+        <Caption color={captionColor} className="shrink">
+          {name}
+        </Caption>
+        <Icon name="chevron-forward" size={15} color={captionColor} />
+      </View>
+      {sums.map(({ currency, amountCents }) => (
+        <Amount
+          key={currency}
+          amountCents={amountCents}
+          currency={currency}
+          weight="bold"
+          size={isProminent ? 'tabTitle' : 'title'}
+          color={isProminent ? 'onBanner' : 'text'}
+        />
+      ))}
+      <Caption color={captionColor}>
+        {remark ? `${countText} · ` : countText}
+        {isRemarkUrgent ? (
+          <Caption weight="semibold" color="danger">
+            {remark}
+          </Caption>
+        ) : (
+          remark
+        )}
+      </Caption>
+    </Pressable>
+  );
+}
