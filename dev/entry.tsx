@@ -1,0 +1,32 @@
+import './preview.css';
+
+import { registerRootComponent } from 'expo';
+import { Suspense, use, type ReactElement } from 'react';
+
+import { AppRoot } from '@/components/root/AppRoot';
+import type { PlatformServices } from '@/operations/services';
+
+import { injectPreviewFault } from './previewFaults';
+import { loadSampleData } from './sample/loadSampleData';
+import { createBrowserServices } from './standIns/browserServices';
+import { browserViews } from './standIns/browserViews';
+
+async function createPreviewServices(): Promise<PlatformServices> {
+  const query = new URLSearchParams(location.search);
+  const services = await createBrowserServices(query.get('database'));
+  if (query.get('fixture') === 'sample') await loadSampleData(services);
+  performance.mark('stand-ins-ready');
+  return injectPreviewFault(services, query.get('injectFault'));
+}
+
+const servicesPromise = createPreviewServices();
+
+function PreviewApp(): ReactElement {
+  return <AppRoot services={use(servicesPromise)} views={browserViews} />;
+}
+
+registerRootComponent(() => (
+  <Suspense>
+    <PreviewApp />
+  </Suspense>
+));
