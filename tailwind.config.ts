@@ -1,6 +1,7 @@
 import type { Config } from 'tailwindcss';
 
 import { PALETTES } from './theme/colors';
+import { MAX_COLUMN_WIDTH } from './theme/layout';
 
 // ThemeScope sets these variables for the current theme.
 const colors = Object.fromEntries(Object.keys(PALETTES.light).map((name) => [name, `var(--${name})`]));
@@ -14,7 +15,7 @@ export default {
     colors: { ...colors, transparent: 'transparent' },
     extend: {
       borderRadius: { field: '12px', button: '14px', card: '16px', sheet: '20px' },
-      maxWidth: { column: '640px' },
+      maxWidth: { column: `${MAX_COLUMN_WIDTH}px` },
     },
   },
 } satisfies Config;

@@ -12,10 +12,12 @@ import { createBrowserServices } from './standIns/browserServices';
 import { browserViews } from './standIns/browserViews';
 
 async function createPreviewServices(): Promise<PlatformServices> {
+  const startTime = performance.now();
   const query = new URLSearchParams(location.search);
   const services = await createBrowserServices(query.get('database'));
   if (query.get('fixture') === 'sample') await loadSampleData(services);
-  performance.mark('stand-ins-ready');
+  // The benchmark leaves this out of the startup time.
+  performance.measure('load-stand-ins', { start: startTime });
   return injectPreviewFault(services, query.get('injectFault'));
 }
 

@@ -39,7 +39,7 @@ export function DocumentHeadline({
   return (
     <View>
       <View className="flex-row items-center gap-3">
-        <Text size="header" weight="semibold" className="flex-1">
+        <Text size="header" weight="semibold" className="flex-1 py-2">
           {client?.name ?? noClient}
         </Text>
         <Pressable

@@ -25,8 +25,7 @@ import { commonMessages } from '@/i18n/messages/common';
 import { documentListMessages } from '@/i18n/messages/documents';
 import { termMessages } from '@/i18n/messages/terms';
 import { getStatusName } from '@/i18n/statusName';
-import { getToday } from '@/operations/clock';
-import type { Services } from '@/operations/services';
+import { hasAnyDocument } from '@/operations/documents/readDocument';
 import {
   clearFilters,
   setSearchFilter,
@@ -40,10 +39,6 @@ import { BackupReminder } from './BackupReminder';
 import { DocumentList } from './DocumentList';
 import { ReceivablesBanner } from './ReceivablesBanner';
 import { RecoveryNotices } from './RecoveryNotices';
-
-function hasAnyDocument(services: Services): boolean {
-  return services.repository.listDocuments({}, getToday(services), { limit: 1 }).length > 0;
-}
 
 export function DocumentsScreen(): ReactElement {
   useFocusEffect(useQuoteExpiry());

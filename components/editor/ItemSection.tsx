@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useMessages } from '@/context/locale';
-import type { EditorItem } from '@/domain/editorDraft';
+import { hasUnfinishedItem, type EditorItem } from '@/domain/editorDraft';
 import { createItemForm } from '@/domain/itemForm';
 import { useEditorState, useEditorStore } from '@/hooks/editor/useEditorState';
 import { useNewItemStarter } from '@/hooks/editor/useItemForm';
@@ -45,14 +45,7 @@ export const ItemSection = memo(function ItemSection(): ReactElement {
       <Card>
         <View>
           <SortableItemList onEdit={editItem} />
-          <ListRow
-            title={messages.addItem}
-            titleColor="link"
-            isTitleBold
-            leading={<Icon name="add-circle" color="link" />}
-            trailing={null}
-            onPress={addItem}
-          />
+          <AddItemRow isSheetOpen={itemSheet.isOpen} onPress={addItem} />
         </View>
       </Card>
       <FieldError errorCode={errorCode} />
@@ -60,3 +53,23 @@ export const ItemSection = memo(function ItemSection(): ReactElement {
     </>
   );
 });
+
+/** Names an item that was typed but not confirmed; a press continues it. */
+function AddItemRow({ isSheetOpen, onPress }: { isSheetOpen: boolean; onPress: () => void }): ReactElement {
+  const messages = useMessages(editorMessages);
+  const unfinishedText = useEditorState(({ draft }) =>
+    !isSheetOpen && hasUnfinishedItem(draft) ? draft.itemForm?.description : undefined,
+  );
+  return (
+    <ListRow
+      title={messages.addItem}
+      subtitle={unfinishedText && messages.unfinishedItem(unfinishedText)}
+      maxLineCount={1}
+      titleColor="link"
+      isTitleBold
+      leading={<Icon name="add-circle" color="link" />}
+      trailing={null}
+      onPress={onPress}
+    />
+  );
+}

@@ -4,8 +4,7 @@ import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppProviders, type AppProvidersProps } from './AppProviders';
-
-const routeContext = require.context('../../app');
+import { routeContext } from './routeContext';
 
 /** What each entry point renders, with its own services and views. */
 export function AppRoot(props: AppProvidersProps): ReactElement {

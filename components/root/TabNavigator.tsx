@@ -28,7 +28,12 @@ export function TabNavigator(): ReactElement {
 function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const messages = useMessages(commonMessages);
   return (
-    <View className="absolute w-full max-w-column self-center px-2.5" style={{ bottom: insets.bottom + 8 }}>
+    <View
+      className="absolute bottom-0 w-full max-w-column self-center px-2.5"
+      style={{ paddingBottom: insets.bottom + 8 }}
+    >
+      {/* Hides the rows that would otherwise show below the bar. */}
+      <View className="absolute inset-x-0 bottom-0 top-8 bg-background" />
       <View
         role="tablist"
         className="flex-row rounded-sheet bg-surfaceMuted"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Amount } from '@/components/ui/Amount';
 import { Caption } from '@/components/ui/Caption';
@@ -10,6 +10,7 @@ import type { CurrencySum, Figure } from '@/domain/documentFilter';
 import { openFigure, type FigureFilter } from '@/hooks/navigation';
 import { termMessages } from '@/i18n/messages/terms';
 import { SHADOWS } from '@/theme/colors';
+import { MAX_COLUMN_WIDTH, SCREEN_PADDING, SECTION_GAP } from '@/theme/layout';
 
 const FIGURE_TYPES: Record<Figure, DocumentType> = {
   quoted: 'quote',
@@ -41,6 +42,8 @@ export function FigureCard({
 }: FigureCardProps): ReactElement {
   const terms = useMessages(termMessages);
   const { formatMoney } = useFormatter();
+  const columnWidth = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH) - 2 * SCREEN_PADDING;
+  const minWidth = Math.floor((columnWidth - SECTION_GAP) / 2);
   const name = title ?? terms.figures[filter.figure];
   const documentCount = sums.reduce((count, sum) => count + sum.documentCount, 0);
   const countText = terms.typeCounts[FIGURE_TYPES[filter.figure]](documentCount);
@@ -52,8 +55,8 @@ export function FigureCard({
       role="button"
       aria-label={[name, ...amountTexts, countText, remark].filter(Boolean).join(', ')}
       onPress={() => openFigure(filter)}
-      className={`min-w-[45%] max-w-full grow gap-0.5 rounded-card p-3.5 active:opacity-70 ${isProminent ? 'w-full bg-banner' : 'bg-surface'}`}
-      style={{ boxShadow: SHADOWS.card }}
+      className={`max-w-full grow gap-0.5 rounded-card p-3.5 active:opacity-70 ${isProminent ? 'w-full bg-banner' : 'bg-surface'}`}
+      style={{ minWidth, boxShadow: SHADOWS.card }}
     >
       <View className="flex-row items-center justify-between">
         <Caption color={captionColor} className="shrink">

@@ -75,7 +75,8 @@ export function MonthlyChart({
             height={CHART_HEIGHT}
             barRadius={4}
             legend={false}
-            showYAxisLabels={false}
+            // The chart reserves room for the labels of the y axis even when they are hidden.
+            formatYLabel={() => ''}
             showHorizontalGridLines={false}
             labelStrategy="show"
             formatXLabel={(month) => formatMonthLabel(String(month))}

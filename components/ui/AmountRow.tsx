@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useFormatter } from '@/context/locale';
 
@@ -11,14 +10,17 @@ interface AmountRowProps {
   amountCents: number;
   currency: string;
   isDeduction?: boolean;
+  onPress?: () => void;
 }
 
-/** A screen reader reads the title and the amount together. */
-export function AmountRow({ title, ...amount }: AmountRowProps): ReactElement {
+export function AmountRow({ title, onPress, ...amount }: AmountRowProps): ReactElement {
   const { formatMoney } = useFormatter();
   return (
-    <View accessible aria-label={`${title}, ${formatMoney(amount.amountCents, amount.currency)}`}>
-      <ListRow title={title} trailing={<Amount weight="regular" {...amount} />} />
-    </View>
+    <ListRow
+      title={title}
+      trailing={<Amount weight="regular" {...amount} />}
+      trailingLabel={formatMoney(amount.amountCents, amount.currency)}
+      onPress={onPress}
+    />
   );
 }

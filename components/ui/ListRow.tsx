@@ -67,8 +67,20 @@ export function ListRow(props: ListRowProps): ReactElement {
     </>
   );
 
-  if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;
   const label = [title, subtitle, value, trailingLabel, actionLabel].filter(Boolean).join(', ');
+  if (!onPress) {
+    // A title and its value are read together, while a control in `trailing` stays reachable.
+    const isOneElement = Boolean(value ?? trailingLabel);
+    return (
+      <View
+        accessible={isOneElement}
+        aria-label={isOneElement ? label : undefined}
+        className={ROW_CLASS_NAME}
+      >
+        {content}
+      </View>
+    );
+  }
   return (
     <Pressable
       role="button"

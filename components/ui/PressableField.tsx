@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { ErrorCode } from '@/domain/errors';
 
 import { FieldBox } from './FieldBox';
-import { FieldError } from './FieldError';
+import { FieldErrorSlot } from './FieldRow';
 import { Text } from './Text';
 
 interface PressableFieldProps {
@@ -35,7 +35,7 @@ export function PressableField({
           <Text>{valueText}</Text>
         </FieldBox>
       </Pressable>
-      <FieldError errorCode={errorCode} />
+      <FieldErrorSlot label={label} errorCode={errorCode} />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { findLengthError, type TextLimit } from '@/domain/fieldSchemas';
 
 import { Caption } from './Caption';
 import { FieldBox } from './FieldBox';
-import { FieldError } from './FieldError';
+import { FieldErrorSlot } from './FieldRow';
 import { getInputAppearance } from './inputAppearance';
 
 export interface TextFieldProps extends TextInputProps {
@@ -64,7 +64,7 @@ export function TextField({
           />
         </FieldBox>
       </Pressable>
-      <FieldError errorCode={shownErrorCode} />
+      <FieldErrorSlot label={label} errorCode={shownErrorCode} />
       {hint && !shownErrorCode ? <Caption className="px-1">{hint}</Caption> : null}
     </View>
   );

@@ -5,6 +5,7 @@ import { calculatePaymentState } from '@/domain/documentGroup';
 import { AppError } from '@/domain/errors';
 
 import { getClient } from '../clients';
+import { getToday } from '../clock';
 import type { Services } from '../services';
 import { getCurrentPresentation } from '../settings';
 
@@ -49,4 +50,8 @@ export function buildDocumentDetail(services: Services, document: StoredDocument
     payment: calculatePaymentState(group),
     group,
   };
+}
+
+export function hasAnyDocument(services: Services): boolean {
+  return services.repository.listDocuments({}, getToday(services), { limit: 1 }).length > 0;
 }

@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AmountRow } from '@/components/ui/AmountRow';
+import { FieldRow } from '@/components/ui/FieldRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { NumberField } from '@/components/ui/NumberField';
+import { listOptions } from '@/components/ui/options';
+import { SelectField } from '@/components/ui/SelectField';
+import { useMessages } from '@/context/locale';
+import { DISCOUNT_TYPES } from '@/domain/document';
+import { getDiscountRule } from '@/domain/editorDraft';
+import type { Totals } from '@/domain/totals';
+import { useDraftField, useEditorState } from '@/hooks/editor/useEditorState';
+import { useDraftMoneyFormat } from '@/hooks/editor/useItemForm';
+import { editorMessages } from '@/i18n/messages/editor';
+import { termMessages } from '@/i18n/messages/terms';
+
+/** One row until it is pressed; then it shows the discount's fields. */
+export function DiscountRow({ totals: { subtotalCents, discountCents } }: { totals: Totals }): ReactElement {
+  const terms = useMessages(termMessages);
+  const messages = useMessages(editorMessages);
+  const moneyFormat = useDraftMoneyFormat();
+  const [discountType, setDiscountType] = useDraftField('discountType');
+  const [discountText, setDiscountText] = useDraftField('discountText');
+  const errorCodeOfSave = useEditorState((state) => state.errors.discountValue);
+  const errorCode = discountCents > subtotalCents ? 'discountAboveSubtotal' : errorCodeOfSave;
+  const [isExpanded, setIsExpanded] = useState(discountType === 'none');
+  if (errorCode && !isExpanded) setIsExpanded(true);
+
+  if (discountType === 'none') {
+    return (
+      <ListRow
+        title={messages.addDiscount}
+        titleColor="link"
+        isTitleBold
+        trailing={null}
+        onPress={() => setDiscountType('percent')}
+      />
+    );
+  }
+
+  const { currency } = moneyFormat;
+  const isPercent = discountType === 'percent';
+  return (
+    <>
+      <AmountRow
+        title={
+          isPercent && !isExpanded && discountCents > 0
+            ? `${terms.discount} (${discountText}%)`
+            : terms.discount
+        }
+        isDeduction={discountCents > 0}
+        amountCents={discountCents}
+        currency={currency}
+        onPress={isExpanded ? undefined : () => setIsExpanded(true)}
+      />
+      {isExpanded && (
+        <View className="px-3.5 pb-3.5">
+          <FieldRow>
+            <SelectField
+              label={messages.discountType}
+              options={listOptions(DISCOUNT_TYPES, messages.discountTypes)}
+              value={discountType}
+              onChange={setDiscountType}
+            />
+            <NumberField
+              autoFocus={discountText === ''}
+              label={`${terms.discount} (${isPercent ? '%' : currency})`}
+              rule={getDiscountRule({ ...moneyFormat, discountType })}
+              value={discountText}
+              errorCode={errorCode}
+              returnKeyType="done"
+              onChangeText={setDiscountText}
+            />
+          </FieldRow>
+        </View>
+      )}
+    </>
+  );
+}
