@@ -1,0 +1,150 @@
+import type { Photo } from '@/domain/document';
+import { createJobDetails } from '@/domain/documentContent';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { convertToInvoice, duplicateDocument, reissueDocument } from '@/operations/documents/copyDocument';
+import { deleteDocument } from '@/operations/documents/deleteDocument';
+import { getDocument } from '@/operations/documents/readDocument';
+import { approveQuote } from '@/operations/documents/signDocument';
+import type { Services } from '@/operations/services';
+import { updateSettings } from '@/operations/settings';
+import { TODAY } from '@/test/support/constants';
+import {
+  addDraft,
+  addImage,
+  addPayment,
+  addSentDocument,
+  buildItem,
+  getPrintedText,
+  saveEdit,
+  VAT,
+} from '@/test/support/documentBuilders';
+import { matchErrorCode } from '@/test/support/errorMatcher';
+import { createTestPhone, TestPhone } from '@/test/support/testPhone';
+
+let phone: TestPhone;
+let services: Services;
+
+beforeEach(async () => {
+  phone = await createTestPhone();
+  services = phone.services;
+});
+
+describe('convertToInvoice', () => {
+  it('makes a draft of today with the discounted total', () => {
+    phone.setDate('2027-01-28');
+    const quoteId = addSentDocument(services, { discountType: 'percent', discountValue: 10_000 });
+    phone.setDate('2027-02-03');
+    expect(getDocument(services, convertToInvoice(services, quoteId))).toMatchObject({
+      status: 'draft',
+      issueDate: '2027-02-03',
+      dueDate: '2027-02-18',
+      totalCents: 45_000,
+      sourceDocumentId: quoteId,
+    });
+  });
+
+  it('makes a paid invoice when the quote is paid in full', () => {
+    const quoteId = addSentDocument(services);
+    addPayment(services, quoteId);
+    expect(getDocument(services, convertToInvoice(services, quoteId)).status).toBe('paid');
+  });
+
+  it('refuses a second uncancelled invoice', () => {
+    const quoteId = addSentDocument(services);
+    convertToInvoice(services, quoteId);
+    expect(() => convertToInvoice(services, quoteId)).toThrow(matchErrorCode('actionUnavailable'));
+  });
+
+  it('swaps the default notes of a quote for those of an invoice', () => {
+    updateSettings(services, { defaultNotes: { quote: 'Valid 15 days', invoice: 'Thank you', receipt: '' } });
+    expect(getDocument(services, convertToInvoice(services, addDraft(services))).notes).toBe('Thank you');
+  });
+});
+
+describe('reissueDocument', () => {
+  it('cancels the original invoice', () => {
+    const invoiceId = addSentDocument(services, { type: 'invoice' });
+    reissueDocument(services, invoiceId);
+    expect(getDocument(services, invoiceId)).toMatchObject({
+      status: 'cancelled',
+      replacedAt: expect.any(String),
+    });
+  });
+
+  it('makes the original read-only', () => {
+    const quoteId = addSentDocument(services);
+    reissueDocument(services, quoteId);
+    expect(() => saveEdit(services, quoteId, { notes: 'Changed' })).toThrow(
+      matchErrorCode('actionUnavailable'),
+    );
+  });
+
+  it('keeps the paidDate of a receipt', () => {
+    const receiptId = addSentDocument(services, { type: 'receipt' });
+    phone.setDate('2027-02-03');
+    expect(getDocument(services, reissueDocument(services, receiptId))).toMatchObject({
+      status: 'issued',
+      issueDate: '2027-02-03',
+      paidDate: TODAY,
+    });
+  });
+
+  it('prints the replaced number after the original is deleted', () => {
+    const quoteId = addSentDocument(services);
+    const replacementId = reissueDocument(services, quoteId);
+    deleteDocument(services, quoteId);
+    expect(getPrintedText(services, replacementId)).toContain('Replaces No. QUO-0001');
+  });
+
+  it('is not available for a draft', () => {
+    expect(() => reissueDocument(services, addDraft(services))).toThrow(matchErrorCode('actionUnavailable'));
+  });
+});
+
+describe.each(Object.entries({ duplicateDocument, convertToInvoice, reissueDocument }))(
+  '%s of a signed quote with job details',
+  (_name, copyDocument) => {
+    const jobDetails = { ...createJobDetails('US', DEFAULT_SETTINGS), warranty: '90 days' };
+    const item = buildItem({ taxRate: VAT, category: 'labor' });
+    let photo: Photo;
+    let quoteId: string;
+    let copyId: string;
+
+    beforeEach(() => {
+      photo = { path: addImage(services), caption: 'Old panel' };
+      quoteId = addDraft(services, {
+        currency: 'EUR',
+        items: [item],
+        jobDetails,
+        photos: [photo],
+        newSignaturePath: addImage(services),
+      });
+      approveQuote(services, quoteId, { name: 'Manager', signaturePath: addImage(services) });
+      copyId = copyDocument(services, quoteId);
+    });
+
+    it('copies the currency, items, job details and photos', () => {
+      expect(getDocument(services, copyId)).toMatchObject({
+        currency: 'EUR',
+        items: [item],
+        jobDetails,
+        photos: [photo],
+      });
+    });
+
+    it('copies no signature', () => {
+      expect(getDocument(services, copyId)).toMatchObject({ signaturePath: null, clientApproval: null });
+    });
+
+    it('keeps only the shared photo when the quote is deleted', () => {
+      deleteDocument(services, quoteId);
+      expect(phone.listFilePaths('images')).toEqual([photo.path]);
+    });
+
+    it('leaves no image when both are deleted', () => {
+      deleteDocument(services, quoteId);
+      deleteDocument(services, copyId);
+      expect(phone.listFilePaths('images')).toEqual([]);
+    });
+  },
+);

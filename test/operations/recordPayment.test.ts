@@ -1,0 +1,88 @@
+import { parsePaymentAmount } from '@/domain/paymentForm';
+import { convertToInvoice } from '@/operations/documents/copyDocument';
+import { deleteDocument } from '@/operations/documents/deleteDocument';
+import { getDocument } from '@/operations/documents/readDocument';
+import { recordPayment } from '@/operations/documents/recordPayment';
+import type { Services } from '@/operations/services';
+import { TODAY } from '@/test/support/constants';
+import {
+  addDraft,
+  addPayment,
+  addSentDocument,
+  buildItem,
+  getDetail,
+  getFigureAmounts,
+  getPrintedText,
+  VAT,
+} from '@/test/support/documentBuilders';
+import { matchErrorCode } from '@/test/support/errorMatcher';
+import { createTestPhone } from '@/test/support/testPhone';
+
+let services: Services;
+
+beforeEach(async () => {
+  ({ services } = await createTestPhone());
+});
+
+describe('recordPayment', () => {
+  it('takes 500.01 as 50% of 1,000.01 and leaves 500.00', () => {
+    const { document, payment } = getDetail(services, addSentDocument(services, { priceCents: 100_001 }));
+    const { value } = parsePaymentAmount(
+      { unit: 'percent', percent: '50', amount: '' },
+      { ...document, ...payment },
+      '.',
+    );
+    expect(getDocument(services, addPayment(services, document.id, value))).toMatchObject({
+      totalCents: 50_001,
+      balanceAfterCents: 50_000,
+    });
+  });
+
+  it('carries a deposit on a quote into its invoice', () => {
+    const quoteId = addSentDocument(services, { priceCents: 100_000 });
+    addPayment(services, quoteId, 40_000);
+    const receiptId = addPayment(services, convertToInvoice(services, quoteId));
+    expect(getDocument(services, receiptId).totalCents).toBe(60_000);
+    expect(getFigureAmounts(services).received).toBe(100_000);
+  });
+
+  it('leaves the tax unchanged', () => {
+    const invoiceId = addSentDocument(services, {
+      type: 'invoice',
+      items: [buildItem({ unitPriceCents: 100_000, taxRate: VAT })],
+    });
+    addPayment(services, invoiceId, 50_000);
+    expect(getDetail(services, invoiceId)).toMatchObject({
+      document: { taxCents: 20_000 },
+      payment: { balanceCents: 70_000 },
+    });
+  });
+
+  it('copies the items into a receipt for the whole total', () => {
+    expect(getDocument(services, addPayment(services, addDraft(services))).items).toMatchObject([
+      buildItem(),
+    ]);
+  });
+
+  it('prints the source and the balance on a receipt for a part', () => {
+    const receiptId = addPayment(services, addSentDocument(services, { type: 'invoice' }), 20_000);
+    expect(getPrintedText(services, receiptId)).toContain('Refers to INV-0001 Remaining balance $300.00');
+  });
+
+  it('rejects more than the balance', () => {
+    expect(() => addPayment(services, addSentDocument(services), 50_001)).toThrow(
+      matchErrorCode('paymentAboveBalance'),
+    );
+  });
+
+  it('remembers the method', () => {
+    recordPayment(services, addDraft(services), { amountCents: 1, paidDate: TODAY, paymentMethod: 'card' });
+    expect(services.repository.getSettings().lastPaymentMethod).toBe('card');
+  });
+
+  it('is undone by deleting the receipt', () => {
+    const invoiceId = addSentDocument(services, { type: 'invoice' });
+    deleteDocument(services, addPayment(services, invoiceId));
+    expect(getDocument(services, invoiceId).status).toBe('sent');
+  });
+});
