@@ -5,10 +5,11 @@ import { buildSearchText, normalizeSearchText } from '@/domain/searchText';
 import { compactTaxId } from '@/domain/taxId';
 import type { ClientRepository } from '@/operations/repository';
 
-import type { DrizzleDatabase } from './connection';
+import { prepareBulkInsert } from './bulkInsert';
+import type { DrizzleDatabase, SqliteConnection } from './connection';
 import { clients } from './schema/clients';
 import { documents } from './schema/documents';
-import { buildSearchCondition, splitIntoBatches } from './sqlHelpers';
+import { buildSearchCondition } from './sqlHelpers';
 
 const RECENT_DOCUMENT_COUNT = 50;
 
@@ -23,11 +24,16 @@ function buildClientRow(client: Client): typeof clients.$inferInsert {
   };
 }
 
-export function createClientRepository(db: DrizzleDatabase): ClientRepository {
+export function createClientRepository(db: DrizzleDatabase, connection: SqliteConnection): ClientRepository {
+  const insertRows = prepareBulkInsert(connection, clients);
+  const clientById = db
+    .select(clientColumns)
+    .from(clients)
+    .where(eq(clients.id, sql.placeholder('clientId')))
+    .prepare();
+
   return {
-    findClient(clientId) {
-      return db.select(clientColumns).from(clients).where(eq(clients.id, clientId)).get();
-    },
+    findClient: (clientId) => clientById.get({ clientId }),
 
     listClients(filter, { limit, after }) {
       const keysetCondition =
@@ -77,10 +83,7 @@ export function createClientRepository(db: DrizzleDatabase): ClientRepository {
       return db.select({ rowCount: count() }).from(clients).get()?.rowCount ?? 0;
     },
 
-    insertClients(newClients) {
-      for (const batch of splitIntoBatches(newClients))
-        db.insert(clients).values(batch.map(buildClientRow)).run();
-    },
+    insertClients: (newClients) => insertRows(newClients.map(buildClientRow)),
 
     updateClient(client) {
       const { id, ...columns } = buildClientRow(client);

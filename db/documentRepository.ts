@@ -1,66 +1,88 @@
-import { eq, getTableColumns, gt, inArray } from 'drizzle-orm';
+import { eq, getTableColumns, gt, inArray, sql } from 'drizzle-orm';
 
 import type { DocumentRecord, StoredDocument } from '@/domain/document';
 import { buildSearchText } from '@/domain/searchText';
 import type { DocumentRepository } from '@/operations/repository';
 
-import type { DrizzleDatabase } from './connection';
+import { prepareBulkInsert } from './bulkInsert';
+import type { DrizzleDatabase, SqliteConnection } from './connection';
 import { documents, lineItems, photos } from './schema/documents';
-import { splitIntoBatches } from './sqlHelpers';
 
 const { searchText, summaryDate, logoPath, approvalSignaturePath, ...recordColumns } =
   getTableColumns(documents);
+
+const memberColumns = {
+  id: documents.id,
+  type: documents.type,
+  status: documents.status,
+  replacedAt: documents.replacedAt,
+  totalCents: documents.totalCents,
+};
 
 function buildDocumentRow(document: DocumentRecord): typeof documents.$inferInsert {
   return { ...document, searchText: buildSearchText([document.number, document.clientSnapshot?.name ?? '']) };
 }
 
-export function createDocumentRepository(db: DrizzleDatabase): DocumentRepository {
+export function createDocumentRepository(
+  db: DrizzleDatabase,
+  connection: SqliteConnection,
+): DocumentRepository {
+  const insertDocumentRows = prepareBulkInsert(connection, documents);
+  const insertItemRows = prepareBulkInsert(connection, lineItems);
+  const insertPhotoRows = prepareBulkInsert(connection, photos);
+
+  const idParameter = sql.placeholder('id');
+  const idListParameter = sql`(select value from json_each(${sql.placeholder('idsJson')}))`;
+  const recordById = db.select(recordColumns).from(documents).where(eq(documents.id, idParameter)).prepare();
+  const membersByGroupId = db
+    .select(memberColumns)
+    .from(documents)
+    .where(eq(documents.documentGroupId, idParameter))
+    .prepare();
+  const itemsByDocumentIds = db
+    .select()
+    .from(lineItems)
+    .where(inArray(lineItems.documentId, idListParameter))
+    .orderBy(lineItems.documentId, lineItems.position)
+    .prepare();
+  const photosByDocumentIds = db
+    .select()
+    .from(photos)
+    .where(inArray(photos.documentId, idListParameter))
+    .orderBy(photos.documentId, photos.position)
+    .prepare();
+
   function loadItemsAndPhotos(records: DocumentRecord[]): StoredDocument[] {
     if (records.length === 0) return [];
     const documentsById = new Map<string, StoredDocument>(
       records.map((record) => [record.id, { ...record, items: [], photos: [] }]),
     );
-    const ids = [...documentsById.keys()];
+    const idsJson = JSON.stringify([...documentsById.keys()]);
 
-    const itemRows = db
-      .select()
-      .from(lineItems)
-      .where(inArray(lineItems.documentId, ids))
-      .orderBy(lineItems.documentId, lineItems.position)
-      .all();
-    for (const { documentId, position, ...item } of itemRows) documentsById.get(documentId)?.items.push(item);
-
-    const photoRows = db
-      .select()
-      .from(photos)
-      .where(inArray(photos.documentId, ids))
-      .orderBy(photos.documentId, photos.position)
-      .all();
-    for (const { documentId, position, ...photo } of photoRows)
+    for (const { documentId, position, ...item } of itemsByDocumentIds.all({ idsJson })) {
+      documentsById.get(documentId)?.items.push(item);
+    }
+    for (const { documentId, position, ...photo } of photosByDocumentIds.all({ idsJson })) {
       documentsById.get(documentId)?.photos.push(photo);
-
+    }
     return [...documentsById.values()];
   }
 
   function insertItemsAndPhotos(parents: StoredDocument[]): void {
-    const itemRows = parents.flatMap((parent) =>
-      parent.items.map((item, position) => ({ ...item, documentId: parent.id, position })),
+    insertItemRows(
+      parents.flatMap((parent) =>
+        parent.items.map((item, position) => ({ ...item, documentId: parent.id, position })),
+      ),
     );
-    for (const batch of splitIntoBatches(itemRows)) db.insert(lineItems).values(batch).run();
-
-    const photoRows = parents.flatMap((parent) =>
-      parent.photos.map((photo, position) => ({ ...photo, documentId: parent.id, position })),
+    insertPhotoRows(
+      parents.flatMap((parent) =>
+        parent.photos.map((photo, position) => ({ ...photo, documentId: parent.id, position })),
+      ),
     );
-    for (const batch of splitIntoBatches(photoRows)) db.insert(photos).values(batch).run();
   }
 
   return {
-    findDocument(documentId) {
-      return loadItemsAndPhotos(
-        db.select(recordColumns).from(documents).where(eq(documents.id, documentId)).all(),
-      )[0];
-    },
+    findDocument: (id) => loadItemsAndPhotos(recordById.all({ id }))[0],
 
     hasDocument(documentId) {
       return (
@@ -81,18 +103,10 @@ export function createDocumentRepository(db: DrizzleDatabase): DocumentRepositor
       );
     },
 
-    listGroupMembers(documentGroupId) {
-      const { id, type, status, replacedAt, totalCents } = documents;
-      return db
-        .select({ id, type, status, replacedAt, totalCents })
-        .from(documents)
-        .where(eq(documents.documentGroupId, documentGroupId))
-        .all();
-    },
+    listGroupMembers: (id) => membersByGroupId.all({ id }),
 
     insertDocuments(newDocuments) {
-      for (const batch of splitIntoBatches(newDocuments))
-        db.insert(documents).values(batch.map(buildDocumentRow)).run();
+      insertDocumentRows(newDocuments.map(({ items, ...record }) => buildDocumentRow(record)));
       insertItemsAndPhotos(newDocuments);
     },
 

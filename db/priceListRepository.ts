@@ -3,13 +3,25 @@ import { and, count, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm'
 import { normalizeSearchText } from '@/domain/searchText';
 import type { PriceListRepository } from '@/operations/repository';
 
-import type { DrizzleDatabase } from './connection';
+import { prepareBulkInsert } from './bulkInsert';
+import type { DrizzleDatabase, SqliteConnection } from './connection';
 import { priceListEntries } from './schema/priceList';
-import { buildSearchCondition, splitIntoBatches } from './sqlHelpers';
+import { buildSearchCondition } from './sqlHelpers';
 
 const { searchText: searchColumn, ...entryColumns } = getTableColumns(priceListEntries);
 
-export function createPriceListRepository(db: DrizzleDatabase): PriceListRepository {
+export function createPriceListRepository(
+  db: DrizzleDatabase,
+  connection: SqliteConnection,
+): PriceListRepository {
+  const upsertRows = prepareBulkInsert(
+    connection,
+    priceListEntries,
+    `on conflict (searchText, currency) do update set
+      description = excluded.description, unit = excluded.unit, unitPriceCents = excluded.unitPriceCents,
+      taxRate = excluded.taxRate, category = excluded.category, useCount = useCount + excluded.useCount`,
+  );
+
   return {
     findPriceListEntry(currency, description) {
       return db
@@ -45,22 +57,7 @@ export function createPriceListRepository(db: DrizzleDatabase): PriceListReposit
     },
 
     upsertPriceListEntries(entries) {
-      for (const batch of splitIntoBatches(entries)) {
-        db.insert(priceListEntries)
-          .values(batch.map((entry) => ({ ...entry, searchText: normalizeSearchText(entry.description) })))
-          .onConflictDoUpdate({
-            target: [searchColumn, priceListEntries.currency],
-            set: {
-              description: sql`excluded.description`,
-              unit: sql`excluded.unit`,
-              unitPriceCents: sql`excluded.unitPriceCents`,
-              taxRate: sql`excluded.taxRate`,
-              category: sql`excluded.category`,
-              useCount: sql`${priceListEntries.useCount} + excluded.useCount`,
-            },
-          })
-          .run();
-      }
+      upsertRows(entries.map((entry) => ({ ...entry, searchText: normalizeSearchText(entry.description) })));
     },
 
     countPriceListEntries() {

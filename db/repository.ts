@@ -33,10 +33,10 @@ export function createRepository(connection: SqliteConnection, db: DrizzleDataba
   let revision = 0;
 
   return {
-    ...createDocumentRepository(db),
+    ...createDocumentRepository(db, connection),
     ...createDocumentQueryRepository(db),
-    ...createClientRepository(db),
-    ...createPriceListRepository(db),
+    ...createClientRepository(db, connection),
+    ...createPriceListRepository(db, connection),
     ...createSettingsRepository(db),
     ...createDeviceStateRepository(db),
     ...createImageReferenceRepository(db),

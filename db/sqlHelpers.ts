@@ -1,15 +1,7 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { splitIntoChunks } from '@/domain/chunks';
 import { normalizeSearchText } from '@/domain/searchText';
-
-// Keeps the widest table's multi-row insert below SQLite's limit of 32,766 parameters.
-const INSERT_BATCH_SIZE = 500;
-
-export function splitIntoBatches<Row>(rows: Row[]): Row[][] {
-  return splitIntoChunks(rows, INSERT_BATCH_SIZE);
-}
 
 // Bounds the SQL expression when the query is a long item description.
 const MAX_SEARCH_WORD_COUNT = 20;

@@ -1,7 +1,7 @@
-import { splitIntoChunks } from '@/domain/chunks';
 import type { Photo, PrintableDocument } from '@/domain/document';
 import { formatAddressLine } from '@/i18n/address';
 
+import { splitIntoChunks } from '../chunks';
 import { html, renderImage, type Html, type HtmlValue } from '../html';
 import { renderMultilineText } from '../page';
 import type { RenderContext } from '../renderContext';
