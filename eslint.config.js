@@ -47,7 +47,9 @@ module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'drizzle', 'android', 'ios', 'test-results', '**/expo-env.d.ts'] },
   expoConfig,
   {
+    settings: { 'import/external-module-folders': [`${__dirname}/node_modules`] },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'import/order': [
         'error',

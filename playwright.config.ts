@@ -7,7 +7,7 @@ const executablePath = findChromium();
 if (!executablePath) throw new Error(CHROMIUM_MISSING_MESSAGE);
 
 // PREVIEW_URL points the run at a preview that is already served, such as that of `npm run dev`.
-const { PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 export default defineConfig({
   globalSetup: PREVIEW_URL ? undefined : './test/browser/globalSetup.ts',

@@ -44,7 +44,8 @@ const FAULTS: Record<string, Fault> = {
 export function injectPreviewFault(services: PlatformServices, faultName: string | null): PlatformServices {
   if (faultName === null) return services;
   const fault = FAULTS[faultName];
-  if (!fault)
+  if (!fault) {
     throw new Error(`injectFault must be one of ${Object.keys(FAULTS).join(', ')}, received ${faultName}`);
+  }
   return { ...services, ...fault(services) };
 }

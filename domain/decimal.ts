@@ -38,8 +38,9 @@ export function parseDecimal(
   const fractionText = numberText.slice(separatorIndex + 1);
 
   if (numberText.includes('.') && numberText.includes(',')) {
-    if (integerText.includes(separator) || !GROUPED_INTEGER.test(integerText))
+    if (integerText.includes(separator) || !GROUPED_INTEGER.test(integerText)) {
       return { errorCode: 'numberInvalid' };
+    }
     return scaleDigits(removeSeparators(integerText), fractionText, fractionDigits);
   }
 

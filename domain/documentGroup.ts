@@ -62,7 +62,8 @@ export function findTotalChangeError(
   if (member.id === payableDocument.id && totalCents < Math.min(amountPaidCents, member.totalCents)) {
     return 'totalBelowAmountPaid';
   }
-  if (member.type === 'receipt' && totalCents - member.totalCents > balanceCents)
+  if (member.type === 'receipt' && totalCents - member.totalCents > balanceCents) {
     return 'paymentAboveBalance';
+  }
   return undefined;
 }

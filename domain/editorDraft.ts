@@ -10,7 +10,7 @@ import {
   type DocumentErrors,
   type DocumentInput,
 } from './documentInput';
-import { isItemFormBlank, type ItemForm } from './itemForm';
+import { createBlankItemForm, isItemFormBlank, type ItemForm } from './itemForm';
 import type { Locale } from './locale';
 import {
   formatNumberInput,
@@ -31,7 +31,7 @@ export interface EditorDraft extends Omit<DocumentInput, 'items' | 'simpleReceip
   decimalSeparator: Locale['decimalSeparator'];
   items: EditorItem[];
   /** The item sheet's unconfirmed input. */
-  itemForm: ItemForm | null;
+  itemForm: ItemForm;
   // The items stay in the draft while this is true, so switching the mode back loses nothing.
   isSimpleReceipt: boolean;
   simpleDescription: string;
@@ -58,7 +58,7 @@ export function createEditorDraft(
     ...fields,
     decimalSeparator,
     items: items.map((item, index) => ({ ...extractItemContent(item), key: String(index) })),
-    itemForm: null,
+    itemForm: createBlankItemForm('unused', null),
     isSimpleReceipt: simpleReceipt !== null,
     simpleDescription: simpleReceipt?.description ?? '',
     simpleAmountText: formatUnlessZero(
@@ -86,6 +86,15 @@ export function buildDocumentInput(draft: EditorDraft): DocumentInput {
   return { ...content, id, type, currency, newSignaturePath, client: client?.name.trim() ? client : null };
 }
 
+/** The fields that the user can edit and the totals depend on. */
+export const PRICED_FIELDS: (keyof EditorDraft)[] = [
+  'items',
+  'isSimpleReceipt',
+  'simpleAmountText',
+  'discountType',
+  'discountText',
+];
+
 export function calculateDraftTotals(draft: EditorDraft): Totals {
   return calculateDocumentTotals(buildDocumentInput(draft));
 }
@@ -108,20 +117,15 @@ export function findDraftErrors(draft: EditorDraft, mustBeComplete: boolean): Do
 }
 
 export function hasSamePrintedFields(first: EditorDraft, second: EditorDraft): boolean {
-  return dequal(
-    buildDocumentInput({ ...first, newSignaturePath: null }),
-    buildDocumentInput({ ...second, newSignaturePath: null }),
-  );
+  const buildOtherFields = (draft: EditorDraft): DocumentInput =>
+    buildDocumentInput({ ...draft, items: [], newSignaturePath: null });
+  // The items are compared apart, because an unchanged array is then recognized without a copy.
+  return dequal(first.items, second.items) && dequal(buildOtherFields(first), buildOtherFields(second));
 }
 
 /** Whether the item sheet holds a typed item that is not in the document yet. */
 export function hasUnfinishedItem({ itemForm, items }: EditorDraft): boolean {
-  return (
-    itemForm !== null &&
-    itemForm.isNew &&
-    !isItemFormBlank(itemForm) &&
-    !items.some(({ key }) => key === itemForm.key)
-  );
+  return itemForm.isNew && !isItemFormBlank(itemForm) && !items.some(({ key }) => key === itemForm.key);
 }
 
 /** Whether leaving the editor would lose something that the user entered. */

@@ -57,8 +57,9 @@ export function parseInput<Output>(schema: z.ZodType<Output, z.ZodTypeDef, unkno
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   for (const { message, path } of result.error.issues) {
-    if (isErrorCode(message))
+    if (isErrorCode(message)) {
       throw new AppError(message, `field "${path.join('.')}" violates rule ${message}`);
+    }
   }
   throw result.error;
 }

@@ -49,8 +49,9 @@ export function createPaymentFormSchema(
 ): z.ZodEffects<typeof paymentFormFields, PaymentInput> {
   return paymentFormFields.transform((values, context) => {
     const { value: amountCents, errorCode } = parsePaymentAmount(values, document, decimalSeparator);
-    if (amountCents !== undefined)
+    if (amountCents !== undefined) {
       return { amountCents, paidDate: values.paidDate, paymentMethod: values.paymentMethod };
+    }
     context.addIssue({ code: 'custom', path: [values.unit], message: errorCode });
     return z.NEVER;
   });

@@ -13,10 +13,12 @@ export const paymentInstructionsFormSchema = paymentInstructionsSchema.transform
     const pixKey = values.pixKey === '' ? '' : normalizePixKey(values.pixKey, values.pixKeyType);
     if (pixKey === null) addIssue('pixKey', 'pixKeyInvalid');
     // A Pix code holds only ASCII, and is invalid with an empty city.
-    if (pixKey !== '' && !/[a-z]/.test(normalizeSearchText(values.pixCity)))
+    if (pixKey !== '' && !/[a-z]/.test(normalizeSearchText(values.pixCity))) {
       addIssue('pixCity', 'pixCityRequired');
-    if ((values.iban !== '' || values.bic !== '') && !isValidIban(values.iban))
+    }
+    if ((values.iban !== '' || values.bic !== '') && !isValidIban(values.iban)) {
       addIssue('iban', 'ibanInvalid');
+    }
     if (values.bic !== '' && !isValidBic(values.bic)) addIssue('bic', 'bicInvalid');
 
     return {

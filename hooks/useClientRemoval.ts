@@ -32,8 +32,9 @@ export function useClientRemoval({ client, documentCount }: ClientDetail): {
         const body = messages.deleteBlockedBody(client.name, terms.documentCount(documentCount));
         if (
           await askConfirmation({ title: messages.deleteBlockedTitle, body, confirmLabel: messages.archive })
-        )
+        ) {
           setArchived(true);
+        }
         return;
       }
       const question = {

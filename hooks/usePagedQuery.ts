@@ -37,8 +37,9 @@ export function usePagedQuery<Row>(listPage: PageQuery<Row>): PagedRows<Row> {
 
   const [loaded, setLoaded] = useState(() => loadRows(LIST_PAGE_SIZE));
   if (loaded.listPage !== listPage) setLoaded(loadRows(LIST_PAGE_SIZE));
-  else if (loaded.dataVersion !== dataVersion)
+  else if (loaded.dataVersion !== dataVersion) {
     setLoaded(loadRows(Math.max(LIST_PAGE_SIZE, loaded.rows.length + 1)));
+  }
 
   return {
     rows: loaded.rows,

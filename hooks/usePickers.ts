@@ -44,8 +44,9 @@ export function useImagePicker(
   const reportError = useErrorReporter();
 
   const deliverPendingImages = useEffectEvent(async () => {
-    if ((await flags.getFlag('lastImagePickerId')) === pickerId)
+    if ((await flags.getFlag('lastImagePickerId')) === pickerId) {
       await onImages(await imageLibrary.takePendingImages());
+    }
   });
   useEffect(() => void deliverPendingImages().catch(reportError), [reportError]);
 
@@ -64,7 +65,8 @@ export function useContactPicker(onContact: (contact: Party) => void): Action {
   const handleResult = usePickResultHandler('contacts');
   return useAction(async () => {
     const contact = await handleResult(await runWithErrorCode('contactFailed', () => device.pickContact()));
-    if (contact)
+    if (contact) {
       onContact({ ...contact, taxId: '', address: { ...createEmptyAddress(country), ...contact.address } });
+    }
   });
 }

@@ -42,8 +42,9 @@ export function formatAmountInWords(amountCents: number, currency: string, langu
   }
 
   const parts: string[] = [];
-  if (majorCount > 0 || minorCount === 0)
+  if (majorCount > 0 || minorCount === 0) {
     parts.push(spellUnitCount(majorCount, units.major[language], grammar));
+  }
   if (minorCount > 0 && units.minor) parts.push(spellUnitCount(minorCount, units.minor[language], grammar));
   return parts.join(grammar.conjunction);
 }

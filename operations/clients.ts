@@ -83,9 +83,9 @@ export function saveClient(services: Services, clientId: string, input: ClientFo
   const values = parseInput(clientFormSchema, input);
   commitChange(services, () => {
     const storedClient = repository.findClient(clientId);
-    if (storedClient)
+    if (storedClient) {
       repository.updateClient({ ...storedClient, ...values, updatedAt: getTimestamp(services) });
-    else insertClient(services, clientId, values);
+    } else insertClient(services, clientId, values);
   });
 }
 
@@ -103,8 +103,9 @@ export function deleteClient(services: Services, clientId: string): void {
   const { repository } = services;
   commitChange(services, () => {
     const documentCount = repository.countDocuments({ clientId }, getToday(services));
-    if (documentCount > 0)
+    if (documentCount > 0) {
       throw new AppError('clientHasDocuments', `client ${clientId} has ${documentCount} documents`);
+    }
     repository.deleteClient(clientId);
   });
 }

@@ -11,8 +11,9 @@ export function shareFile(
   format: keyof typeof MIME_TYPES,
 ): Promise<void> {
   return runWithErrorCode('shareFailed', async () => {
-    if (!(await shareSheet.isAvailable()))
+    if (!(await shareSheet.isAvailable())) {
       throw new AppError('shareUnavailable', `no share sheet is available for ${path}`);
+    }
     await shareSheet.shareFile(path, MIME_TYPES[format]);
   });
 }

@@ -23,8 +23,9 @@ export function saveTaxRate(services: Services, input: TaxRateSetting, isDefault
 
     if (storedRate) repository.replacePriceListTaxRate(extractTaxRate(storedRate), extractTaxRate(rate));
     // Before the first rate existed, an item without tax was not a choice.
-    if (isDefault && settings.taxRates.length === 0)
+    if (isDefault && settings.taxRates.length === 0) {
       repository.replacePriceListTaxRate(null, extractTaxRate(rate));
+    }
   });
 }
 

@@ -7,13 +7,16 @@ import {
   findDraftErrors,
   hasDraftChanged,
   hasSamePrintedFields,
+  PRICED_FIELDS,
   type EditorDraft,
   type EditorItem,
 } from '@/domain/editorDraft';
 import type { ErrorCode } from '@/domain/errors';
+import type { Totals } from '@/domain/totals';
 import type { EditorSession } from '@/operations/documents/editorSession';
 
 export interface EditorState extends EditorSession {
+  totals: Totals;
   /** Empty until a save is rejected; from then on it follows the draft. */
   errors: DocumentErrors;
   /** Whether an edit removed a signature that was drawn in this editor. */
@@ -40,8 +43,12 @@ export function createEditorStore(session: EditorSession): EditorStore {
       const clearsSignature =
         previousDraft.newSignaturePath !== null && !hasSamePrintedFields(previousDraft, draft);
       if (clearsSignature) draft.newSignaturePath = null;
+      const totals = PRICED_FIELDS.some((name) => name in change)
+        ? calculateDraftTotals(draft)
+        : get().totals;
       set({
         draft,
+        totals,
         errors: findErrors(draft),
         wasSignatureCleared: clearsSignature || get().wasSignatureCleared,
       });
@@ -49,6 +56,7 @@ export function createEditorStore(session: EditorSession): EditorStore {
 
     return {
       ...session,
+      totals: calculateDraftTotals(session.draft),
       errors: {},
       wasSignatureCleared: false,
       isClosed: false,

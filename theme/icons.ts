@@ -1,9 +1,9 @@
-import type Ionicons from '@expo/vector-icons/Ionicons';
-
+import type iconGlyphs from '@/assets/fonts/iconGlyphs.json';
 import type { DocumentType } from '@/domain/document';
 import type { StatusLabel } from '@/domain/status';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** The app ships a subset of Ionicons. After you use a new name, run `npm run icons`. */
+export type IconName = keyof typeof iconGlyphs;
 
 /** Names a pair of palette colors: `info` for the text or icon, on `infoFill`. */
 export type Tone = 'success' | 'info' | 'warning' | 'danger' | 'neutral';

@@ -28,12 +28,14 @@ export function RestoreScreen(): ReactElement {
         <ProgressPanel title={messages.restoring} percent={progress.percent ?? 100} onCancel={undefined} />
       );
     }
-    if (progress.percent !== null)
+    if (progress.percent !== null) {
       return (
         <ProgressPanel title={messages.checking} percent={progress.percent} onCancel={progress.cancelTask} />
       );
-    if (step.name === 'staged')
+    }
+    if (step.name === 'staged') {
       return <RestoreReview header={step.backup.header} onConfirm={() => commitRestore.run(step.backup)} />;
+    }
     return (
       <ScreenBody
         footer={

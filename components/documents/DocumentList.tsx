@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { CardList } from '@/components/ui/CardList';
 import { useFormatter } from '@/context/locale';
+import { getMonthStart } from '@/domain/calendarDate';
 import type { DocumentFilter } from '@/domain/documentFilter';
 import { useDocumentPages } from '@/hooks/usePagedLists';
 import { capitalizeText } from '@/i18n/formatter';
@@ -29,7 +30,10 @@ export function DocumentList({
       {...useDocumentPages(filter)}
       {...listProps}
       queryKey={filter}
-      getSectionTitle={(entry) => capitalizeText(formatDate(entry.issueDate, 'monthAndYear'))}
+      sections={{
+        getKey: (entry) => getMonthStart(entry.issueDate),
+        formatTitle: (month) => capitalizeText(formatDate(month, 'monthAndYear')),
+      }}
       renderRow={(entry) => (
         <DocumentRow entry={entry} showsDescription={showsDescription} showsBalance={showsBalance} />
       )}

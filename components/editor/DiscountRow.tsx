@@ -11,8 +11,7 @@ import { useMessages } from '@/context/locale';
 import { DISCOUNT_TYPES } from '@/domain/document';
 import { getDiscountRule } from '@/domain/editorDraft';
 import type { Totals } from '@/domain/totals';
-import { useDraftField, useEditorState } from '@/hooks/editor/useEditorState';
-import { useDraftMoneyFormat } from '@/hooks/editor/useItemForm';
+import { useDraftField, useDraftMoneyFormat, useEditorState } from '@/hooks/editor/useEditorState';
 import { editorMessages } from '@/i18n/messages/editor';
 import { termMessages } from '@/i18n/messages/terms';
 

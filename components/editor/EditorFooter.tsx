@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useFormatter, useMessages } from '@/context/locale';
 import type { SaveOption } from '@/hooks/editor/useEditorExit';
-import { useDraftField, useDraftTotals, useEditorState } from '@/hooks/editor/useEditorState';
+import { useDraftField, useEditorState } from '@/hooks/editor/useEditorState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { commonMessages } from '@/i18n/messages/common';
 import { editorMessages } from '@/i18n/messages/editor';
@@ -23,7 +23,7 @@ export function EditorFooter({ onSave }: { onSave: (option: SaveOption) => void 
   const messages = useMessages(editorMessages);
   const { formatMoney } = useFormatter();
   const [currency] = useDraftField('currency');
-  const { totalCents } = useDraftTotals();
+  const { totalCents } = useEditorState((state) => state.totals);
   const isDraft = useEditorState(isEditingDraft);
   // A simple receipt shows this error at its amount field.
   const errorCode = useEditorState(({ draft, errors }) => (draft.isSimpleReceipt ? undefined : errors.total));

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { CategoryChips } from '@/components/items/CategoryChips';
 import { TaxRateField } from '@/components/items/TaxRateField';
@@ -7,77 +7,94 @@ import { FieldRow } from '@/components/ui/FieldRow';
 import { NumberField } from '@/components/ui/NumberField';
 import { TextField } from '@/components/ui/TextField';
 import { useFormatter, useMessages } from '@/context/locale';
-import type { ItemForm, ItemFormErrors } from '@/domain/itemForm';
-import { formatNumberInput, getMoneyRule, getNumberRule } from '@/domain/numberInput';
-import type { PriceListEntry } from '@/domain/priceList';
-import { useDraftMoneyFormat } from '@/hooks/editor/useItemForm';
+import type { ErrorCode } from '@/domain/errors';
+import { getMoneyRule, getNumberRule } from '@/domain/numberInput';
+import { useDraftMoneyFormat } from '@/hooks/editor/useEditorState';
+import { useItemFormErrors, useItemFormField } from '@/hooks/editor/useItemForm';
 import { editorMessages } from '@/i18n/messages/editor';
 import { termMessages } from '@/i18n/messages/terms';
 
 import { ItemSuggestions } from './ItemSuggestions';
 
 interface ItemFieldsProps {
-  form: ItemForm;
-  errors: ItemFormErrors;
-  onChange: (change: Partial<ItemForm>) => void;
+  showsErrors: boolean;
   onSubmit: () => void;
 }
 
-export function ItemFields({ form, errors, onChange, onSubmit }: ItemFieldsProps): ReactElement {
-  const terms = useMessages(termMessages);
-  const messages = useMessages(editorMessages);
-  const { formatMoney } = useFormatter();
-  const { currency, decimalSeparator } = useDraftMoneyFormat();
-  const moneyRule = getMoneyRule(currency, decimalSeparator);
-  const [suggestedDescription, setSuggestedDescription] = useState<string>();
-
-  function applySuggestion({ description, unit, unitPriceCents, taxRate, category }: PriceListEntry): void {
-    setSuggestedDescription(description);
-    onChange({
-      description,
-      unit,
-      taxRate,
-      category,
-      unitPriceText: formatNumberInput(unitPriceCents, moneyRule),
-    });
-  }
-
+/** Each text field is its own component, so a keystroke re-renders only that field. */
+export function ItemFields({ showsErrors, onSubmit }: ItemFieldsProps): ReactElement {
+  const errors = useItemFormErrors(showsErrors);
+  const [unit, setUnit] = useItemFormField('unit');
+  const [taxRate, setTaxRate] = useItemFormField('taxRate');
+  const [category, setCategory] = useItemFormField('category');
   return (
     <>
-      <TextField
-        multiline
-        autoFocus={form.isNew}
-        limit="description"
-        label={terms.description}
-        value={form.description}
-        errorCode={errors.description}
-        onChangeText={(description) => onChange({ description })}
-      />
-      {form.isNew && form.description !== suggestedDescription && (
-        <ItemSuggestions currency={currency} searchText={form.description} onSelect={applySuggestion} />
-      )}
-      <FieldRow weights={[7, 8, 10]}>
-        <NumberField
-          label={messages.quantity}
-          rule={getNumberRule('quantity', decimalSeparator)}
-          value={form.quantityText}
-          errorCode={errors.quantity}
-          onChangeText={(quantityText) => onChange({ quantityText })}
-        />
-        <UnitField value={form.unit} onChange={(unit) => onChange({ unit })} />
-        <NumberField
-          label={terms.unitPrice}
-          placeholder={formatMoney(0, currency)}
-          rule={moneyRule}
-          value={form.unitPriceText}
-          errorCode={errors.unitPrice}
-          returnKeyType="done"
-          onSubmitEditing={onSubmit}
-          onChangeText={(unitPriceText) => onChange({ unitPriceText })}
-        />
+      <DescriptionField errorCode={errors.description} />
+      <ItemSuggestions />
+      <FieldRow weights={[8, 7, 10]}>
+        <QuantityField errorCode={errors.quantity} />
+        <UnitField value={unit} onChange={setUnit} />
+        <UnitPriceField errorCode={errors.unitPrice} onSubmit={onSubmit} />
       </FieldRow>
-      <TaxRateField value={form.taxRate} onChange={(taxRate) => onChange({ taxRate })} />
-      <CategoryChips value={form.category} onChange={(category) => onChange({ category })} />
+      <TaxRateField value={taxRate} onChange={setTaxRate} />
+      <CategoryChips value={category} onChange={setCategory} />
     </>
+  );
+}
+
+function DescriptionField({ errorCode }: { errorCode?: ErrorCode }): ReactElement {
+  const terms = useMessages(termMessages);
+  const [isNew] = useItemFormField('isNew');
+  const [text, setText] = useItemFormField('description');
+  return (
+    <TextField
+      multiline
+      autoFocus={isNew}
+      limit="description"
+      label={terms.description}
+      value={text}
+      errorCode={errorCode}
+      onChangeText={setText}
+    />
+  );
+}
+
+function QuantityField({ errorCode }: { errorCode?: ErrorCode }): ReactElement {
+  const messages = useMessages(editorMessages);
+  const rule = getNumberRule('quantity', useDraftMoneyFormat().decimalSeparator);
+  const [text, setText] = useItemFormField('quantityText');
+  return (
+    <NumberField
+      label={messages.quantity}
+      rule={rule}
+      value={text}
+      errorCode={errorCode}
+      onChangeText={setText}
+    />
+  );
+}
+
+function UnitPriceField({
+  errorCode,
+  onSubmit,
+}: {
+  errorCode?: ErrorCode;
+  onSubmit: () => void;
+}): ReactElement {
+  const terms = useMessages(termMessages);
+  const { formatMoney } = useFormatter();
+  const { currency, decimalSeparator } = useDraftMoneyFormat();
+  const [text, setText] = useItemFormField('unitPriceText');
+  return (
+    <NumberField
+      label={terms.unitPrice}
+      placeholder={formatMoney(0, currency)}
+      rule={getMoneyRule(currency, decimalSeparator)}
+      value={text}
+      errorCode={errorCode}
+      returnKeyType="done"
+      onSubmitEditing={onSubmit}
+      onChangeText={setText}
+    />
   );
 }

@@ -15,35 +15,35 @@ import { SHADOWS } from '@/theme/colors';
 export interface ItemDrag {
   sourceIndex: number;
   targetIndex: number;
-  rowHeight: number;
 }
 
 interface ItemRowProps {
   item: EditorItem;
   index: number;
   currency: string;
+  rowHeight: number;
   /** How far the row moves aside for a dragged row. */
   displacement: number;
+  onMeasure: ((height: number) => void) | undefined;
   onEdit: (item: EditorItem) => void;
   onDrag: (drag: ItemDrag | null) => void;
   onMove: (sourceIndex: number, targetIndex: number) => void;
 }
-
-const INITIAL_ROW_HEIGHT = 62;
 
 /** Both text lines are single lines, so every row has the same height at any text size. */
 export const ItemRow = memo(function ItemRow({
   item,
   index,
   currency,
+  rowHeight,
   displacement,
+  onMeasure,
   onEdit,
   onDrag,
   onMove,
 }: ItemRowProps): ReactElement {
   const messages = useMessages(editorMessages);
   const { formatMoney, formatQuantity, formatTaxRate } = useFormatter();
-  const [rowHeight, setRowHeight] = useState(INITIAL_ROW_HEIGHT);
   const [dragOffset, setDragOffset] = useState<number | null>(null);
 
   const dragGesture = useMemo(() => {
@@ -54,7 +54,7 @@ export const ItemRow = memo(function ItemRow({
       .minDistance(1)
       .onUpdate(({ translationY }) => {
         setDragOffset(translationY);
-        onDrag({ sourceIndex: index, targetIndex: getTargetIndex(translationY), rowHeight });
+        onDrag({ sourceIndex: index, targetIndex: getTargetIndex(translationY) });
       })
       .onFinalize(({ translationY }, didComplete) => {
         setDragOffset(null);
@@ -65,16 +65,18 @@ export const ItemRow = memo(function ItemRow({
 
   const priceText = `${formatQuantity(item.quantityThousandths, item.unit)} × ${formatMoney(item.unitPriceCents, currency)}`;
   const caption = item.taxRate ? `${priceText} · ${formatTaxRate(item.taxRate)}` : priceText;
+  const translateY = dragOffset ?? displacement;
   const lineTotalCents = calculateLineTotal(item);
 
   return (
     <View
       className="flex-row border-b border-border bg-surface"
       style={[
-        { transform: [{ translateY: dragOffset ?? displacement }] },
+        translateY !== 0 && { transform: [{ translateY }] },
         dragOffset !== null && { zIndex: 1, boxShadow: SHADOWS.floating },
       ]}
-      onLayout={(event) => setRowHeight(event.nativeEvent.layout.height)}
+      // A row on a covered screen reports a height of 0.
+      onLayout={onMeasure && ((event) => onMeasure(event.nativeEvent.layout.height || rowHeight))}
     >
       <GestureDetector gesture={dragGesture}>
         <View

@@ -58,7 +58,7 @@ export const ItemSection = memo(function ItemSection(): ReactElement {
 function AddItemRow({ isSheetOpen, onPress }: { isSheetOpen: boolean; onPress: () => void }): ReactElement {
   const messages = useMessages(editorMessages);
   const unfinishedText = useEditorState(({ draft }) =>
-    !isSheetOpen && hasUnfinishedItem(draft) ? draft.itemForm?.description : undefined,
+    !isSheetOpen && hasUnfinishedItem(draft) ? draft.itemForm.description : undefined,
   );
   return (
     <ListRow

@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useMessages } from '@/context/locale';
-import { isItemFormBlank } from '@/domain/itemForm';
-import { useEditorState, useEditorStore } from '@/hooks/editor/useEditorState';
-import { useItemForm, useNewItemStarter } from '@/hooks/editor/useItemForm';
+import { isItemFormBlank, parseItemForm } from '@/domain/itemForm';
+import { useDraftField, useEditorState, useEditorStore } from '@/hooks/editor/useEditorState';
+import { useNewItemStarter } from '@/hooks/editor/useItemForm';
 import type { SheetController } from '@/hooks/useSheet';
 import { commonMessages } from '@/i18n/messages/common';
 import { editorMessages } from '@/i18n/messages/editor';
@@ -18,19 +18,30 @@ export function ItemSheet({ sheet }: { sheet: SheetController }): ReactElement {
   const store = useEditorStore();
   const common = useMessages(commonMessages);
   const messages = useMessages(editorMessages);
-  const { form, errors, itemIndex, updateForm, commitForm, hideErrors } = useItemForm();
-  const itemCount = useEditorState((state) => state.draft.items.length);
+  const formKey = useEditorState(({ draft }) => draft.itemForm.key);
+  const isNewItem = useEditorState(({ draft }) => draft.itemForm.isNew);
+  const [items] = useDraftField('items');
+  const itemIndex = items.findIndex(({ key }) => key === formKey);
+  const [showsErrors, setShowsErrors] = useState(false);
   const startNewItem = useNewItemStarter();
-  const { moveItem, removeItem } = store.getState();
-  const isNewItem = form?.isNew ?? true;
+  const { saveItem, moveItem, removeItem } = store.getState();
+
+  /** Moves the form's item into the document. Returns false, and shows the errors, when it is invalid. */
+  function commitForm(): boolean {
+    const { draft } = store.getState();
+    const { item } = parseItemForm(draft.itemForm, draft);
+    setShowsErrors(!item);
+    if (item) saveItem({ ...item, key: formKey });
+    return item !== undefined;
+  }
 
   function closeSheet(): void {
-    hideErrors();
+    setShowsErrors(false);
     sheet.close();
   }
 
   function finishItem(): void {
-    const isUnused = form?.isNew && isItemFormBlank(form);
+    const isUnused = isNewItem && isItemFormBlank(store.getState().draft.itemForm);
     if (isUnused || commitForm()) closeSheet();
   }
 
@@ -39,7 +50,7 @@ export function ItemSheet({ sheet }: { sheet: SheetController }): ReactElement {
   }
 
   function deleteItem(): void {
-    if (form) removeItem(form.key);
+    removeItem(formKey);
     closeSheet();
   }
 
@@ -67,7 +78,7 @@ export function ItemSheet({ sheet }: { sheet: SheetController }): ReactElement {
             isFilled
             icon="arrow-down"
             label={messages.moveDown}
-            isDisabled={itemIndex === itemCount - 1}
+            isDisabled={itemIndex === items.length - 1}
             onPress={() => moveItem(itemIndex, itemIndex + 1)}
           />
         </>
@@ -84,9 +95,7 @@ export function ItemSheet({ sheet }: { sheet: SheetController }): ReactElement {
       footer={footer}
       onCancel={closeSheet}
     >
-      {form && (
-        <ItemFields key={form.key} form={form} errors={errors} onChange={updateForm} onSubmit={finishItem} />
-      )}
+      <ItemFields key={formKey} showsErrors={showsErrors} onSubmit={finishItem} />
     </Sheet>
   );
 }

@@ -1,35 +1,51 @@
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 
 import { PriceListRow } from '@/components/items/PriceListRow';
 import { Card } from '@/components/ui/Card';
+import { formatNumberInput, getMoneyRule } from '@/domain/numberInput';
 import type { PriceListEntry } from '@/domain/priceList';
+import { useDraftMoneyFormat } from '@/hooks/editor/useEditorState';
+import { useItemFormField, useItemFormUpdater } from '@/hooks/editor/useItemForm';
 import { useQuery } from '@/hooks/useQuery';
 import { listItemSuggestions } from '@/operations/priceList';
 import type { Services } from '@/operations/services';
 
-interface ItemSuggestionsProps {
-  currency: string;
-  searchText: string;
-  onSelect: (entry: PriceListEntry) => void;
+/** Offers price list entries for a new item, until one is chosen. */
+export function ItemSuggestions(): ReactElement | null {
+  const [isNew] = useItemFormField('isNew');
+  const [description] = useItemFormField('description');
+  // The typed character is painted first, and the suggestions follow.
+  const searchText = useDeferredValue(description);
+  return isNew ? <SuggestionCard searchText={searchText} /> : null;
 }
 
-export function ItemSuggestions({
-  currency,
+const SuggestionCard = memo(function SuggestionCard({
   searchText,
-  onSelect,
-}: ItemSuggestionsProps): ReactElement | null {
+}: {
+  searchText: string;
+}): ReactElement | null {
+  const { currency, decimalSeparator } = useDraftMoneyFormat();
+  const updateForm = useItemFormUpdater();
+  const [chosenDescription, setChosenDescription] = useState<string>();
   const entries = useQuery(
     useCallback(
       (services: Services) => listItemSuggestions(services, currency, searchText),
       [currency, searchText],
     ),
   );
-  if (entries.length === 0) return null;
+  if (entries.length === 0 || searchText === chosenDescription) return null;
+
+  function chooseEntry({ description, unit, unitPriceCents, taxRate, category }: PriceListEntry): void {
+    const unitPriceText = formatNumberInput(unitPriceCents, getMoneyRule(currency, decimalSeparator));
+    setChosenDescription(description);
+    updateForm({ description, unit, unitPriceText, taxRate, category });
+  }
+
   return (
     <Card>
       {entries.map((entry) => (
-        <PriceListRow key={entry.id} entry={entry} icon="time-outline" onPress={() => onSelect(entry)} />
+        <PriceListRow key={entry.id} entry={entry} icon="time-outline" onPress={() => chooseEntry(entry)} />
       ))}
     </Card>
   );
-}
+});

@@ -11,22 +11,20 @@ import { TextField } from '@/components/ui/TextField';
 import { useMessages } from '@/context/locale';
 import type { JobDetails } from '@/domain/document';
 import { isAddressEmpty } from '@/domain/party';
-import { useEditorState } from '@/hooks/editor/useEditorState';
+import { useDraftField, useEditorState } from '@/hooks/editor/useEditorState';
 import { editorMessages } from '@/i18n/messages/editor';
 import { termMessages } from '@/i18n/messages/terms';
 
-interface JobDetailsFieldsProps {
-  jobDetails: JobDetails;
-  onChange: (jobDetails: JobDetails | null) => void;
-}
-
-export function JobDetailsFields({ jobDetails, onChange }: JobDetailsFieldsProps): ReactElement {
+export function JobDetailsFields(): ReactElement | null {
   const terms = useMessages(termMessages);
   const messages = useMessages(editorMessages);
   const clientAddress = useEditorState((state) => state.draft.client?.address);
   const errorCode = useEditorState((state) => state.errors.jobDetails);
+  const [jobDetails, setJobDetails] = useDraftField('jobDetails');
+  if (!jobDetails) return null;
+
   const { address, startDate, endDate, paymentTerms, warranty } = jobDetails;
-  const updateDetails = (change: Partial<JobDetails>): void => onChange({ ...jobDetails, ...change });
+  const updateDetails = (change: Partial<JobDetails>): void => setJobDetails({ ...jobDetails, ...change });
 
   return (
     <>
@@ -81,7 +79,7 @@ export function JobDetailsFields({ jobDetails, onChange }: JobDetailsFieldsProps
           />
         </ChipRow>
       )}
-      <Button variant="link" label={messages.removeJobDetails} onPress={() => onChange(null)} />
+      <Button variant="link" label={messages.removeJobDetails} onPress={() => setJobDetails(null)} />
     </>
   );
 }

@@ -9,7 +9,7 @@ import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
 import { usePalette } from '@/context/theme';
 import { createJobDetails } from '@/domain/documentContent';
-import { useDraftField } from '@/hooks/editor/useEditorState';
+import { useDraftField, useEditorState } from '@/hooks/editor/useEditorState';
 import { usePhotoPicker } from '@/hooks/editor/usePhotoPicker';
 import { commonMessages } from '@/i18n/messages/common';
 import { editorMessages } from '@/i18n/messages/editor';
@@ -25,14 +25,17 @@ export function OptionalSections(): ReactElement {
   const common = useMessages(commonMessages);
   const terms = useMessages(termMessages);
   const messages = useMessages(editorMessages);
-  const [notes, setNotes] = useDraftField('notes');
-  const [jobDetails, setJobDetails] = useDraftField('jobDetails');
-  const [areNotesShown, setAreNotesShown] = useState(notes !== '');
+  const hasNotes = useEditorState(({ draft }) => draft.notes !== '');
+  const hasJobDetails = useEditorState(({ draft }) => draft.jobDetails !== null);
+  const updateDraft = useEditorState((state) => state.updateDraft);
+  const [areNotesShown, setAreNotesShown] = useState(hasNotes);
   const addPhotos = usePhotoPicker();
   const palette = usePalette();
 
   const addJobDetails = (): void =>
-    setJobDetails(createJobDetails(repository.getProfile().address.country, repository.getSettings()));
+    updateDraft({
+      jobDetails: createJobDetails(repository.getProfile().address.country, repository.getSettings()),
+    });
 
   return (
     <>
@@ -46,7 +49,7 @@ export function OptionalSections(): ReactElement {
             onPress={() => setAreNotesShown(true)}
           />
         )}
-        {!jobDetails && (
+        {!hasJobDetails && (
           <ListRow
             title={messages.jobDetails}
             leading={<Icon name="construct-outline" />}
@@ -64,17 +67,23 @@ export function OptionalSections(): ReactElement {
         />
       </Card>
       <PhotoFields />
-      {areNotesShown && (
-        <TextField
-          multiline
-          autoFocus={notes === ''}
-          limit="notes"
-          label={terms.notes}
-          value={notes}
-          onChangeText={setNotes}
-        />
-      )}
-      {jobDetails && <JobDetailsFields jobDetails={jobDetails} onChange={setJobDetails} />}
+      {areNotesShown && <NotesField />}
+      <JobDetailsFields />
     </>
+  );
+}
+
+function NotesField(): ReactElement {
+  const terms = useMessages(termMessages);
+  const [notes, setNotes] = useDraftField('notes');
+  return (
+    <TextField
+      multiline
+      autoFocus={notes === ''}
+      limit="notes"
+      label={terms.notes}
+      value={notes}
+      onChangeText={setNotes}
+    />
   );
 }

@@ -4,8 +4,7 @@ import { NumberField } from '@/components/ui/NumberField';
 import { TextField } from '@/components/ui/TextField';
 import { useFormatter, useMessages } from '@/context/locale';
 import { getMoneyRule } from '@/domain/numberInput';
-import { useDraftField, useEditorState } from '@/hooks/editor/useEditorState';
-import { useDraftMoneyFormat } from '@/hooks/editor/useItemForm';
+import { useDraftField, useDraftMoneyFormat, useEditorState } from '@/hooks/editor/useEditorState';
 import { editorMessages } from '@/i18n/messages/editor';
 import { termMessages } from '@/i18n/messages/terms';
 

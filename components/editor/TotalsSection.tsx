@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AmountRow } from '@/components/ui/AmountRow';
 import { Card } from '@/components/ui/Card';
 import { useFormatter, useMessages } from '@/context/locale';
-import { useDraftField, useDraftTotals } from '@/hooks/editor/useEditorState';
+import { useDraftField, useEditorState } from '@/hooks/editor/useEditorState';
 import { termMessages } from '@/i18n/messages/terms';
 
 import { DiscountRow } from './DiscountRow';
@@ -13,7 +13,7 @@ export function TotalsSection(): ReactElement {
   const { formatTaxRate } = useFormatter();
   const [currency] = useDraftField('currency');
   const [pricesIncludeTax] = useDraftField('pricesIncludeTax');
-  const totals = useDraftTotals();
+  const totals = useEditorState((state) => state.totals);
 
   return (
     <Card>

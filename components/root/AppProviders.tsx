@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { IconSet } from '@/components/ui/Icon';
 import type { PlatformViews } from '@/context/platformViews';
 import { PlatformViewsContext, ServicesContext, useServices } from '@/context/services';
 import { useStartup } from '@/hooks/useStartup';
@@ -20,7 +20,7 @@ const FONT_SOURCES = {
   [FONT_FAMILIES.regular]: require('@/assets/fonts/Figtree-Regular.ttf'),
   [FONT_FAMILIES.semibold]: require('@/assets/fonts/Figtree-SemiBold.ttf'),
   [FONT_FAMILIES.bold]: require('@/assets/fonts/Figtree-Bold.ttf'),
-  ...Ionicons.font,
+  ...IconSet.font,
 };
 
 export interface AppProvidersProps extends PropsWithChildren {

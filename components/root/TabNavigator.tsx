@@ -9,10 +9,15 @@ import { SHADOWS } from '@/theme/colors';
 import { TabButton } from './TabButton';
 
 const TABS = [
-  { routeName: 'index', messageKey: 'documents', icon: 'document-text' },
-  { routeName: 'clients', messageKey: 'clients', icon: 'people' },
-  { routeName: 'summary', messageKey: 'summary', icon: 'bar-chart' },
-  { routeName: 'settings', messageKey: 'settings', icon: 'settings' },
+  {
+    routeName: 'index',
+    messageKey: 'documents',
+    icon: 'document-text-outline',
+    selectedIcon: 'document-text',
+  },
+  { routeName: 'clients', messageKey: 'clients', icon: 'people-outline', selectedIcon: 'people' },
+  { routeName: 'summary', messageKey: 'summary', icon: 'bar-chart-outline', selectedIcon: 'bar-chart' },
+  { routeName: 'settings', messageKey: 'settings', icon: 'settings-outline', selectedIcon: 'settings' },
 ] as const;
 
 export function TabNavigator(): ReactElement {
@@ -39,11 +44,11 @@ function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): React
         className="flex-row rounded-sheet bg-surfaceMuted"
         style={{ boxShadow: SHADOWS.floating }}
       >
-        {TABS.map(({ routeName, messageKey, icon }, index) => (
+        {TABS.map(({ routeName, messageKey, icon, selectedIcon }, index) => (
           <TabButton
             key={routeName}
             label={messages.tabs[messageKey]}
-            icon={index === state.index ? icon : `${icon}-outline`}
+            icon={index === state.index ? selectedIcon : icon}
             isSelected={index === state.index}
             onPress={() => navigation.navigate(routeName)}
           />

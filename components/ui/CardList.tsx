@@ -8,14 +8,17 @@ import { SCREEN_PADDING } from '@/theme/layout';
 import { CardSegment } from './CardSegment';
 import { SectionTitle } from './SectionTitle';
 
+// The default mounts twice as many rows as a phone shows, which slows startup.
+const DRAW_DISTANCE_POINTS = 100;
+
 interface CardListProps<Row> {
   rows: Row[];
   loadNextPage?: () => void;
   /** The list returns to its top when this changes, as it does for a new search. */
   queryKey?: unknown;
   renderRow: (row: Row) => ReactElement;
-  /** Consecutive rows with the same title share a card under it. */
-  getSectionTitle?: (row: Row) => string;
+  /** Consecutive rows with the same key share a card under that key's title. */
+  sections?: { getKey: (row: Row) => string; formatTitle: (key: string) => string };
   header?: ReactNode;
   emptyState?: ReactElement | null;
   /** The height that floating controls cover above the bottom safe area. */
@@ -29,7 +32,7 @@ export function CardList<Row extends { id: string }>(props: CardListProps<Row>):
     loadNextPage,
     queryKey,
     renderRow,
-    getSectionTitle,
+    sections,
     header,
     emptyState,
     bottomClearance = 0,
@@ -38,22 +41,22 @@ export function CardList<Row extends { id: string }>(props: CardListProps<Row>):
   const listRef = useRef<FlashListRef<Row>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [queryKey]);
 
-  function getTitleAt(index: number): string | undefined {
+  function getSectionKey(index: number): string | undefined {
     const row = rows[index];
-    return row && (getSectionTitle?.(row) ?? '');
+    return row && (sections?.getKey(row) ?? '');
   }
 
   function renderItem({ item, index }: { item: Row; index: number }): ReactElement {
-    const title = getTitleAt(index);
-    const isFirst = title !== getTitleAt(index - 1);
+    const sectionKey = getSectionKey(index);
+    const isFirst = sectionKey !== getSectionKey(index - 1);
     return (
       <>
-        {isFirst && title ? (
+        {isFirst && sections ? (
           <View className={index === 0 ? 'pb-3' : 'py-3'}>
-            <SectionTitle title={title} />
+            <SectionTitle title={sections.formatTitle(sections.getKey(item))} />
           </View>
         ) : null}
-        <CardSegment isFirst={isFirst} isLast={title !== getTitleAt(index + 1)}>
+        <CardSegment isFirst={isFirst} isLast={sectionKey !== getSectionKey(index + 1)}>
           {renderRow(item)}
         </CardSegment>
       </>
@@ -66,6 +69,7 @@ export function CardList<Row extends { id: string }>(props: CardListProps<Row>):
       data={rows}
       keyExtractor={(row) => row.id}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE_POINTS}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       // It would hold the old first row in place, and so hide a new row above it.

@@ -1,9 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 
+import iconGlyphs from '@/assets/fonts/iconGlyphs.json';
 import { usePalette } from '@/context/theme';
 import type { ColorName } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
+
+export const IconSet = createIconSet(iconGlyphs, 'ionicons', require('@/assets/fonts/Icons.ttf'));
 
 interface IconProps {
   name: IconName;
@@ -13,5 +16,5 @@ interface IconProps {
 
 /** Decorative: the control that holds it carries the label. */
 export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
+  return <IconSet aria-hidden name={name} size={size} color={usePalette()[color]} />;
 }

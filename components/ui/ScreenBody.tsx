@@ -6,7 +6,9 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore } from 'zustand';
 
+import { ScrollOffsetContext } from '@/hooks/useVisibleRowRange';
 import { TAB_BAR_CLEARANCE } from '@/theme/layout';
 
 import { Footer } from './Footer';
@@ -32,6 +34,7 @@ export function ScreenBody({
 }: ScreenBodyProps): ReactElement {
   const bottomInset = useSafeAreaInsets().bottom;
   const [footerHeight, setFooterHeight] = useState(0);
+  const [scrollOffsetStore] = useState(() => createStore(() => 0));
   const paddingBottom = (footer ? 0 : bottomInset) + (hasTabBar ? TAB_BAR_CLEARANCE : 0) + 20;
 
   return (
@@ -40,10 +43,11 @@ export function ScreenBody({
         ref={scrollRef}
         style={{ flex: 1 }}
         keyboardShouldPersistTaps="handled"
+        onScroll={(event) => scrollOffsetStore.setState(event.nativeEvent.contentOffset.y)}
         bottomOffset={footerHeight + CARET_CLEARANCE_POINTS}
       >
         <View ref={contentRef} collapsable={false} className="gap-3 px-4 pt-1" style={{ paddingBottom }}>
-          {children}
+          <ScrollOffsetContext value={scrollOffsetStore}>{children}</ScrollOffsetContext>
         </View>
       </KeyboardAwareScrollView>
       {footer && (

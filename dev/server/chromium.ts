@@ -11,11 +11,11 @@ export const CHROMIUM_MISSING_MESSAGE =
   'Chromium was not found. Put it on PATH, or set CHROMIUM_PATH to its executable.';
 
 export function findChromium(): string | undefined {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const pathCandidates = PATH.split(path.delimiter).flatMap((directory) =>
-    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
-  );
-  return (CHROMIUM_PATH ? [CHROMIUM_PATH] : pathCandidates).find((candidate) => existsSync(candidate));
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const pathCandidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  return (configuredPath ? [configuredPath] : pathCandidates).find((candidate) => existsSync(candidate));
 }
 
 export async function launchChromium(): Promise<Browser> {

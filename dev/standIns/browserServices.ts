@@ -28,8 +28,9 @@ export async function createBrowserServices(databaseUrl: string | null): Promise
     printer: {
       async printPdf(html, outputPath) {
         const response = await fetch(PRINT_URL, { method: 'POST', body: html });
-        if (!response.ok)
+        if (!response.ok) {
           throw new Error(`print endpoint returned ${response.status}: ${await response.text()}`);
+        }
         files.writeBase64(outputPath, Buffer.from(await response.arrayBuffer()).toString('base64'));
       },
     },

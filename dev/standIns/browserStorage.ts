@@ -20,6 +20,7 @@ interface StoredState {
 export async function openBrowserStorage(
   databaseUrl: string | null,
 ): Promise<Pick<PlatformServices, 'database' | 'files'>> {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro resolves an asset to its URL.
   const sqlJs = await initSqlJs({ locateFile: () => require('sql.js/dist/sql-wasm-browser.wasm') });
   const state = databaseUrl ? await downloadState(databaseUrl) : await get<StoredState>(STORAGE_KEY);
   const database = new sqlJs.Database(state?.databaseBytes);
@@ -36,8 +37,9 @@ export async function openBrowserStorage(
 
   function scheduleSave(): void {
     clearTimeout(saveTimer);
-    if (!databaseUrl)
+    if (!databaseUrl) {
       saveTimer = setTimeout(() => void set(STORAGE_KEY, { databaseBytes: exportDatabase(), files }));
+    }
   }
 
   const connection: SqliteConnection = {

@@ -44,23 +44,26 @@ export class BackupValidator {
 
   parseClient(value: unknown): Client {
     const client = this.parseRecord('clients', clientSchema, value);
-    if (!addNewKeys(this.clientIds, [client.id]))
+    if (!addNewKeys(this.clientIds, [client.id])) {
       throw new BackupRecordError('clients', client.name, 'duplicate');
+    }
     return client;
   }
 
   parsePriceListEntry(value: unknown): PriceListEntry {
     const entry = this.parseRecord('priceList', priceListEntrySchema, value);
     const keys = [entry.id, `${entry.currency}:${normalizeSearchText(entry.description)}`];
-    if (!addNewKeys(this.otherUniqueKeys, keys))
+    if (!addNewKeys(this.otherUniqueKeys, keys)) {
       throw new BackupRecordError('priceList', entry.description.slice(0, MAX_LABEL_LENGTH), 'duplicate');
+    }
     return entry;
   }
 
   parseImage(value: unknown): BackupImage {
     const image = this.parseRecord('images', backupImageSchema, value);
-    if (!addNewKeys(this.imagePaths, [image.path]))
+    if (!addNewKeys(this.imagePaths, [image.path])) {
       throw new BackupRecordError('images', image.path, 'duplicate');
+    }
     return image;
   }
 
@@ -120,8 +123,9 @@ export class BackupValidator {
 
   private checkGroup(group: DocumentLinks[]): void {
     for (const { number, clientId, imagePaths } of group) {
-      if (clientId !== null && !this.clientIds.has(clientId))
+      if (clientId !== null && !this.clientIds.has(clientId)) {
         throw new BackupRecordError('documents', number, 'brokenLink');
+      }
       if (!this.hasImages(imagePaths)) throw new BackupRecordError('documents', number, 'missingImage');
     }
     const inconsistentMember = findInconsistentMember(group);

@@ -45,13 +45,15 @@ export function useLifecycleActions(
         body: messages.reissueBody,
         confirmLabel: messages.reissue,
       };
-      if (await askConfirmation(question))
+      if (await askConfirmation(question)) {
         showCreatedDocument(reissueDocument(services, document.id), messages.reissued);
+      }
     }),
 
     convertToInvoice: useAction(async () => {
-      if (await checkCanLeaveDraft())
+      if (await checkCanLeaveDraft()) {
         showCreatedDocument(convertToInvoice(services, document.id), messages.invoiceCreated);
+      }
     }),
 
     approve: useAction(async () => {

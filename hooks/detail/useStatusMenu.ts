@@ -46,8 +46,9 @@ export function useStatusMenu(
   });
 
   const statuses = listStatusChoices(document, group);
-  if (document.type === 'invoice' && getAvailableActions(document, group).recordPayment)
+  if (document.type === 'invoice' && getAvailableActions(document, group).recordPayment) {
     statuses.push('paid');
+  }
   if (statuses.length === 0) return undefined;
 
   return () =>

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import { createRequiredContext } from '@/context/createRequiredContext';
-import { calculateDraftTotals, type EditorDraft } from '@/domain/editorDraft';
-import type { Totals } from '@/domain/totals';
+import type { EditorDraft } from '@/domain/editorDraft';
+import type { MoneyFormat } from '@/domain/itemForm';
 import type { EditorState, EditorStore } from '@/store/editorStore';
 
 export const [EditorStoreContext, useEditorStore] = createRequiredContext<EditorStore>('EditorStoreContext');
@@ -19,6 +19,8 @@ export function useDraftField<Name extends keyof EditorDraft>(
   return [useEditorState((state) => state.draft[name]), (value) => updateDraft({ [name]: value })];
 }
 
-export function useDraftTotals(): Totals {
-  return calculateDraftTotals(useEditorState((state) => state.draft));
+export function useDraftMoneyFormat(): MoneyFormat {
+  const [currency] = useDraftField('currency');
+  const [decimalSeparator] = useDraftField('decimalSeparator');
+  return { currency, decimalSeparator };
 }

@@ -16,8 +16,9 @@ export function usePhotoPicker(): Action {
   const countPhotos = (): number => store.getState().draft.photos.length;
 
   function assertRoomForPhoto(): void {
-    if (countPhotos() >= MAX_PHOTO_COUNT)
+    if (countPhotos() >= MAX_PHOTO_COUNT) {
       throw new AppError('tooManyPhotos', `document already has ${countPhotos()} photos`);
+    }
   }
 
   // Each photo is added as soon as it is stored, so a later failure keeps the earlier ones.

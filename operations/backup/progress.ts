@@ -20,7 +20,8 @@ export function createProgressReporter(
     if (percent !== lastPercent) onProgress?.(percent);
     lastPercent = percent;
     await yieldIfDue();
-    if (signal?.aborted)
+    if (signal?.aborted) {
       throw new AppError('cancelled', `cancelled at step ${completedCount} of ${totalCount}`);
+    }
   };
 }

@@ -65,16 +65,18 @@ export async function readBackup(
   const isComplete = parser.isEnded && !syntaxError;
   const mayBeBackup =
     header.format === undefined ? hasBackupKeys && !isComplete : header.format === BACKUP_FORMAT;
-  if (!mayBeBackup)
+  if (!mayBeBackup) {
     throw new AppError('backupUnrecognized', `file lacks format "${BACKUP_FORMAT}"`, { cause: syntaxError });
+  }
   if (typeof header.version === 'number' && header.version > BACKUP_VERSION) {
     throw new AppError(
       'backupFromNewerVersion',
       `version must be at most ${BACKUP_VERSION}, received ${header.version}`,
     );
   }
-  if (syntaxError)
+  if (syntaxError) {
     throw new AppError('backupMalformed', `invalid JSON after byte ${readByteCount}`, { cause: syntaxError });
+  }
   if (!isComplete) throw new AppError('backupTruncated', `JSON is incomplete after ${readByteCount} bytes`);
   if (recordError) throw recordError;
   return header;

@@ -117,8 +117,9 @@ export function buildActiveDocument(services: Services, draft: StoredDocument): 
 }
 
 export function activateIfDraft(services: Services, document: StoredDocument): void {
-  if (document.status === 'draft')
+  if (document.status === 'draft') {
     services.repository.updateDocumentRecord(buildActiveDocument(services, document));
+  }
 }
 
 /** Brings the statuses of a group's quote and invoice in line with its other documents. */
@@ -127,7 +128,8 @@ export function reconcileGroup(services: Services, documentGroupId: string): voi
   const group = repository.listGroupMembers(documentGroupId);
   for (const member of group) {
     const status = deriveStatus(member, group);
-    if (status !== member.status)
+    if (status !== member.status) {
       repository.updateDocumentState(member.id, { status, updatedAt: getTimestamp(services) });
+    }
   }
 }

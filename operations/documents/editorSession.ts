@@ -34,10 +34,11 @@ export function loadEditorSession(services: Services, target: EditorTarget): Edi
 
   const recoveredDraft = repository.listEditorDrafts().find((draft) => draft.id === target.documentId);
   const storedDocument = repository.findDocument(target.documentId);
-  if (!storedDocument)
+  if (!storedDocument) {
     return (
       recoveredDraft && { ...createBlankSession(services, recoveredDraft.type, null), draft: recoveredDraft }
     );
+  }
 
   const { id, type, currency, clientId, documentGroupId } = storedDocument;
   const initialDraft = createDraft(

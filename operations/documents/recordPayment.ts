@@ -24,8 +24,9 @@ export function recordPayment(services: Services, documentId: string, input: Pay
     assertActionAvailable(services, source, 'recordPayment');
     const { balanceCents } = calculatePaymentState(repository.listGroupMembers(source.documentGroupId));
     const errorCode = findPaymentError(amountCents, balanceCents);
-    if (errorCode)
+    if (errorCode) {
       throw new AppError(errorCode, `amountCents must be from 1 to ${balanceCents}, received ${amountCents}`);
+    }
     activateIfDraft(services, source);
 
     const settings = repository.getSettings();

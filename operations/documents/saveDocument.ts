@@ -63,8 +63,9 @@ function editDocument(
   const updatedAt = getTimestamp(services);
 
   if (clientId === stored.clientId && dequal(extractContent(input), extractContent(stored))) {
-    if (input.newSignaturePath)
+    if (input.newSignaturePath) {
       repository.updateDocumentState(stored.id, { signaturePath: input.newSignaturePath, updatedAt });
+    }
     return;
   }
 

@@ -26,7 +26,7 @@ import {
   addSentDocument,
   listAllDocuments,
 } from '@/test/support/documentBuilders';
-import { createTestPhone, TestPhone } from '@/test/support/testPhone';
+import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;
 let services: Services;
@@ -53,8 +53,9 @@ describe('a double tap', () => {
     await pressButtons(...precedingButtons);
     await act(async () => fireEvent.press(getControl(buttonName)));
     await act(() => jest.advanceTimersByTimeAsync(100));
-    for (const button of getTopLayer().queryAllByRole('button', { name: buttonName }))
+    for (const button of getTopLayer().queryAllByRole('button', { name: buttonName })) {
       await act(async () => fireEvent.press(button));
+    }
     await advanceTimers();
     expect(listAllDocuments(services)).toHaveLength(2);
   });

@@ -26,7 +26,7 @@ import {
   listAllDocuments,
   type DocumentOverrides,
 } from '@/test/support/documentBuilders';
-import { createTestPhone, TestPhone } from '@/test/support/testPhone';
+import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;
 let services: Services;

@@ -12,7 +12,7 @@ import {
 } from '@/test/support/appDriver';
 import { PNG_BASE64 } from '@/test/support/constants';
 import { addDraft, extractText } from '@/test/support/documentBuilders';
-import { createTestPhone, TestPhone } from '@/test/support/testPhone';
+import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;
 let services: Services;

@@ -5,7 +5,7 @@ import { createEmptyParty } from '@/domain/party';
 import type { Services } from '@/operations/services';
 import { getControl, launchApp, pressButtons, pressControl, typeText } from '@/test/support/appDriver';
 import { addDraft, addPayment, addSentDocument } from '@/test/support/documentBuilders';
-import { createTestPhone, TestPhone } from '@/test/support/testPhone';
+import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;
 let services: Services;

@@ -13,7 +13,7 @@ import {
 } from '@/test/support/appDriver';
 import { addDraft, addImage, addSentDocument } from '@/test/support/documentBuilders';
 import { exportBackupText } from '@/test/support/storedData';
-import { createTestPhone, TestPhone } from '@/test/support/testPhone';
+import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;
 let services: Services;

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { getNextNumber } from '@/operations/numbering';
 import { enterItem, getControl, launchApp, pressButtons, typeText } from '@/test/support/appDriver';
-import { createTestPhone, TestPhone } from '@/test/support/testPhone';
+import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;
 

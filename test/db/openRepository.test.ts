@@ -2,7 +2,7 @@ import { openRepository } from '@/db/openRepository';
 import { getDocument } from '@/operations/documents/readDocument';
 import type { Services } from '@/operations/services';
 import { addDraft } from '@/test/support/documentBuilders';
-import { createTestPhone, TestPhone } from '@/test/support/testPhone';
+import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;
 let services: Services;

@@ -3,7 +3,7 @@ import { getMonthPeriod } from '@/domain/period';
 import type { Services } from '@/operations/services';
 import { getReceivables, getSummary } from '@/operations/summary';
 import { TODAY } from '@/test/support/constants';
-import { createTestPhone, TestPhone } from '@/test/support/testPhone';
+import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;
 let services: Services;

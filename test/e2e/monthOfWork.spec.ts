@@ -1,7 +1,7 @@
 import { getPixPayloadInfo } from '@brazilian-utils/brazilian-utils/get-pix-payload-info';
 import { expect } from '@playwright/test';
 
-import { PreviewApp, previewTest } from '@/test/browser/previewApp';
+import { type PreviewApp, previewTest } from '@/test/browser/previewApp';
 import { decodePdfQr } from '@/test/browser/rasterizePdf';
 import { readPdf } from '@/test/browser/readPdf';
 

@@ -15,7 +15,7 @@ import { addDraft, addImage, addPayment, getDetail, listAllDocuments } from '@/t
 import { matchErrorCode } from '@/test/support/errorMatcher';
 import { operationSequences, runOperation } from '@/test/support/randomOperations';
 import { dumpTables, exportBackupText, restoreBackupText } from '@/test/support/storedData';
-import { createTestPhone, TestPhone } from '@/test/support/testPhone';
+import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 async function describeData(phone: TestPhone) {
   const { services } = phone;

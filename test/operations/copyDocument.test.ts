@@ -19,7 +19,7 @@ import {
   VAT,
 } from '@/test/support/documentBuilders';
 import { matchErrorCode } from '@/test/support/errorMatcher';
-import { createTestPhone, TestPhone } from '@/test/support/testPhone';
+import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;
 let services: Services;

@@ -6,7 +6,7 @@ import type { Services } from '@/operations/services';
 import { addDraft, buildItem } from '@/test/support/documentBuilders';
 import { matchErrorCode } from '@/test/support/errorMatcher';
 import { exportBackupText } from '@/test/support/storedData';
-import { createTestPhone, TestPhone } from '@/test/support/testPhone';
+import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 jest.mock('@/domain/limits', () => ({ ...jest.requireActual('@/domain/limits'), MAX_BACKUP_BYTES: 500_000 }));
 
@@ -20,11 +20,12 @@ beforeEach(async () => {
 
 describe('exportBackup', () => {
   it('writes every page of a large table', async () => {
-    for (let index = 0; index < 205; index += 1)
+    for (let index = 0; index < 205; index += 1) {
       addDraft(services, {
         clientName: `Client ${index}`,
         items: [buildItem({ description: `Item ${index}` })],
       });
+    }
     const { documents, clients, priceList } = JSON.parse(await exportBackupText(services));
     expect([documents.length, clients.length, priceList.length]).toEqual([205, 205, 205]);
   });

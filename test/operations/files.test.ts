@@ -10,7 +10,7 @@ import type { Services } from '@/operations/services';
 import { addDraft, addImage, addSentDocument } from '@/test/support/documentBuilders';
 import { matchErrorCode } from '@/test/support/errorMatcher';
 import { dumpTables } from '@/test/support/storedData';
-import { createTestPhone, TestPhone } from '@/test/support/testPhone';
+import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;
 let services: Services;

@@ -24,7 +24,7 @@ import {
   type DocumentOverrides,
 } from '@/test/support/documentBuilders';
 import { matchErrorCode } from '@/test/support/errorMatcher';
-import { createTestPhone, TestPhone } from '@/test/support/testPhone';
+import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 declare function setTimeZone(timeZone: string): void;
 

@@ -12,7 +12,7 @@ import {
   getFigureAmounts,
   saveEdit,
 } from '@/test/support/documentBuilders';
-import { createTestPhone, TestPhone } from '@/test/support/testPhone';
+import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;
 let services: Services;

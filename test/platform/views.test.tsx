@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
 import { act, render, screen } from '@testing-library/react-native';
-import { PixelRatio, Platform, View } from 'react-native';
+import { PixelRatio, Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { captureView } from '@/platform/captureView';
@@ -43,7 +43,7 @@ it('a date field takes the local day from the native picker', async () => {
   await launchApp(await createTestPhone(), '/editor?type=quote');
   await pressButtons('Issue date');
   if (Platform.OS === 'ios') {
-    act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, lateEvening));
+    act(() => void screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, lateEvening));
     await pressButtons('Done');
   }
   expect(getControl('Issue date, Mar 1, 2027')).toBeVisible();
@@ -54,7 +54,7 @@ it('a select field in a sheet takes the value from the native picker', async () 
   await pressButtons('Add item');
   await typeText('Description', 'Labor');
   if (Platform.OS === 'ios') await pressButtons('Unit');
-  act(() => getTopLayer().UNSAFE_getByType(Picker).props.onValueChange('h'));
+  act(() => void getTopLayer().UNSAFE_getByType(Picker).props.onValueChange('h'));
   if (Platform.OS === 'ios') await pressButtons('Done');
   await pressButtons('Done');
   expect(getControl('Labor, 1 h × $0.00')).toBeVisible();

@@ -21,8 +21,9 @@ import { DOCUMENT_ACCENTS } from '@/theme/colors';
 async function capturePdf(page: Page, name: string, pdfBytes: Buffer) {
   mkdirSync('screenshots/pdf', { recursive: true });
   writeFileSync(`screenshots/pdf/${name}.pdf`, pdfBytes);
-  for (const [index, png] of (await rasterizePdf(page, pdfBytes)).entries())
+  for (const [index, png] of (await rasterizePdf(page, pdfBytes)).entries()) {
     writeFileSync(`screenshots/pdf/${name}-${index + 1}.png`, png);
+  }
 }
 
 const PHOTOS = [1, 2, 3].map((position) => ({ path: `photo-${position}`, caption: `Photo ${position}` }));

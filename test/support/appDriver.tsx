@@ -10,7 +10,7 @@ import { clearFilters } from '@/store/documentFilterStore';
 import { hideToast } from '@/store/toastStore';
 
 import { buildLabelPattern } from './labelPattern';
-import { TestPhone } from './testPhone';
+import { type TestPhone } from './testPhone';
 
 type Role = 'button' | 'tab' | 'radio' | 'checkbox';
 
@@ -24,8 +24,9 @@ export const getTapCount = () => tapCount;
 
 /** Advances past animations and the double-tap window, in steps, so that effects run between timers. */
 export async function advanceTimers() {
-  for (let step = 0; step < TIMER_STEP_COUNT; step += 1)
+  for (let step = 0; step < TIMER_STEP_COUNT; step += 1) {
     await act(() => jest.advanceTimersByTimeAsync(TIMER_STEP_MS));
+  }
 }
 
 export async function launchApp(phone: TestPhone, initialUrl = '/') {

@@ -48,8 +48,9 @@ class FakeFile extends Entry {
 
   create({ intermediates = false, overwrite = false } = {}) {
     if (intermediates) this.parentDirectory.create({ idempotent: true });
-    if (!this.parentDirectory.exists || (this.exists && !overwrite))
+    if (!this.parentDirectory.exists || (this.exists && !overwrite)) {
       throw new Error(`cannot create ${this.uri}`);
+    }
     fakeDisk.files.set(this.uri, Buffer.alloc(0));
   }
 

@@ -25,7 +25,7 @@ import {
   saveEdit,
   VAT,
 } from './documentBuilders';
-import { TestPhone } from './testPhone';
+import { type TestPhone } from './testPhone';
 
 interface StepValues {
   documentIndex: number;

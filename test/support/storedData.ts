@@ -5,7 +5,7 @@ import { exportBackup } from '@/operations/backup/exportBackup';
 import { stageBackup } from '@/operations/backup/stageBackup';
 import type { Services } from '@/operations/services';
 
-import { TestPhone } from './testPhone';
+import { type TestPhone } from './testPhone';
 
 const DEVICE_TABLES = ['BackupStatus', 'EditorDraft'];
 
