@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
@@ -26,7 +26,7 @@ import { showError } from '@/store/toastStore';
 
 import { ClientPickerSheet } from './ClientPickerSheet';
 
-export function ClientSection(): ReactElement {
+export const ClientSection = memo(function ClientSection(): ReactElement {
   const services = useServices();
   const common = useMessages(commonMessages);
   const terms = useMessages(termMessages);
@@ -109,7 +109,7 @@ export function ClientSection(): ReactElement {
       <ClientPickerSheet sheet={clientSheet} onSelect={chooseClient} />
     </>
   );
-}
+});
 
 function ClientSuggestions({
   searchText,

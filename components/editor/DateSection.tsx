@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { DateField } from '@/components/ui/DateField';
 import { FieldRow } from '@/components/ui/FieldRow';
@@ -9,7 +9,7 @@ import { termMessages } from '@/i18n/messages/terms';
 
 const SECOND_DATE_FIELDS = { quote: 'validUntil', invoice: 'dueDate', receipt: 'paidDate' } as const;
 
-export function DateSection(): ReactElement {
+export const DateSection = memo(function DateSection(): ReactElement {
   const store = useEditorStore();
   const terms = useMessages(termMessages);
   const [type] = useDraftField('type');
@@ -34,4 +34,4 @@ export function DateSection(): ReactElement {
       />
     </FieldRow>
   );
-}
+});

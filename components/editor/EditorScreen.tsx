@@ -49,6 +49,7 @@ export function EditorScreen({
   );
 }
 
+/** Its sections are memoized and read the store themselves, so a keystroke re-renders only its own. */
 function EditorForm({ isFromDetail }: { isFromDetail: boolean }): ReactElement {
   const terms = useMessages(termMessages);
   const messages = useMessages(editorMessages);

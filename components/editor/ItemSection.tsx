@@ -17,7 +17,6 @@ import { editorMessages } from '@/i18n/messages/editor';
 import { ItemSheet } from './ItemSheet';
 import { SortableItemList } from './SortableItemList';
 
-/** Memoized and subscribed to the items alone, so that typing elsewhere re-renders no row. */
 export const ItemSection = memo(function ItemSection(): ReactElement {
   const store = useEditorStore();
   const messages = useMessages(editorMessages);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -20,7 +20,7 @@ import { PhotoFields } from './PhotoFields';
 import { SignatureRow } from './SignatureRow';
 
 /** Signature, notes, job details and photos. Each is one row until it is used. */
-export function OptionalSections(): ReactElement {
+export const OptionalSections = memo(function OptionalSections(): ReactElement {
   const { repository } = useServices();
   const common = useMessages(commonMessages);
   const terms = useMessages(termMessages);
@@ -71,7 +71,7 @@ export function OptionalSections(): ReactElement {
       <JobDetailsFields />
     </>
   );
-}
+});
 
 function NotesField(): ReactElement {
   const terms = useMessages(termMessages);

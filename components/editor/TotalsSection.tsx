@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AmountRow } from '@/components/ui/AmountRow';
 import { Card } from '@/components/ui/Card';
@@ -8,7 +8,7 @@ import { termMessages } from '@/i18n/messages/terms';
 
 import { DiscountRow } from './DiscountRow';
 
-export function TotalsSection(): ReactElement {
+export const TotalsSection = memo(function TotalsSection(): ReactElement {
   const terms = useMessages(termMessages);
   const { formatTaxRate } = useFormatter();
   const [currency] = useDraftField('currency');
@@ -32,4 +32,4 @@ export function TotalsSection(): ReactElement {
       })}
     </Card>
   );
-}
+});
