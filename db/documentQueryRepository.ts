@@ -72,13 +72,26 @@ export function createDocumentQueryRepository(db: DrizzleDatabase): DocumentQuer
       const { paidDate, paymentMethod, taxCents, sourceDocumentNumber, clientSnapshot, summaryDate } =
         documents;
       const clientTaxId = sql<string>`${clientSnapshot} ->> 'taxId'`;
+      const hasInvoice = sql`exists (
+        select 1 from ${documents} as invoice where invoice.documentGroupId = ${documents}.documentGroupId
+          and +invoice.type = 'invoice' and +invoice.status in ('sent', 'paid')
+      )`.mapWith(Boolean);
       // Naming every type lets the planner use the index on (type, summaryDate).
       const isInPeriod = and(
         inArray(documents.type, [...DOCUMENT_TYPES]),
         between(summaryDate, startDate, endDate),
       );
       return db
-        .select({ ...entryColumns, paidDate, paymentMethod, taxCents, sourceDocumentNumber, clientTaxId })
+        .select({
+          ...entryColumns,
+          paidDate,
+          paymentMethod,
+          taxCents,
+          sourceDocumentNumber,
+          balanceAfterCents: documents.balanceAfterCents,
+          clientTaxId,
+          hasInvoice,
+        })
         .from(documents)
         .where(and(isInPeriod, isActiveDocument))
         .orderBy(summaryDate, documents.createdAt)

@@ -1,7 +1,7 @@
 import { findCountry } from './country';
 
 export function buildCallUrl(phone: string): string {
-  return `tel:${phone.replace(/[^\d+]/g, '')}`;
+  return `tel:${extractFirstNumber(phone).replace(/[^\d+]/g, '')}`;
 }
 
 /** Without a phone number, WhatsApp asks the user for the recipient. */
@@ -16,14 +16,20 @@ export function buildEmailUrl(email: string, message?: { subject: string; body: 
   return `${url}?subject=${encodeURIComponent(message.subject)}&body=${encodeURIComponent(message.body)}`;
 }
 
-/** Returns the number with its calling code, as digits only. */
+/** Drops an extension or a second number. Seven digits must precede it, so "030/1234567" stays whole. */
+function extractFirstNumber(phone: string): string {
+  return phone.replace(/^((?:\D*\d){7}.*?)[a-z/,;#].*$/i, '$1');
+}
+
+/** Returns the number with its calling code, as digits only; empty when its area code is missing. */
 export function getInternationalDigits(phone: string, countryCode: string): string {
-  const digits = phone.replace('(0)', '').replace(/\D/g, '');
+  const digits = extractFirstNumber(phone).replace('(0)', '').replace(/\D/g, '');
   const country = findCountry(countryCode);
   if (digits === '' || phone.includes('+') || !country) return digits;
   if (digits.startsWith('00')) return digits.slice(2);
 
   const { callingCode, trunkPrefix, mobileLength } = country;
   if (digits.startsWith(callingCode) && digits.length >= callingCode.length + mobileLength) return digits;
-  return callingCode + (digits.startsWith(trunkPrefix) ? digits.slice(trunkPrefix.length) : digits);
+  const nationalDigits = digits.startsWith(trunkPrefix) ? digits.slice(trunkPrefix.length) : digits;
+  return nationalDigits.length < mobileLength - 1 ? '' : callingCode + nationalDigits;
 }

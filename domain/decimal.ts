@@ -10,17 +10,19 @@ export interface DecimalFormat {
 export type DecimalResult = { value: number; errorCode?: never } | { value?: never; errorCode: ErrorCode };
 
 // Other letters are rejected, so that "5k" is never read as 5.
-const CURRENCY_SYMBOL = /^([A-Z]{0,3}[$¢-¥฿₠-₿][A-Z]?|S\/|B\/|BS|FT|GS|KČ|KR|KZ|LEI|Q|R|RM|RP|RS|ZŁ)\.?$/;
+const CURRENCY_SYMBOL = /^([A-Z]{0,3}[$£-¥฿₠-₿][A-Z]?|S\/|B\/|BS|FT|GS|KČ|KR|KZ|LEI|Q|R|RM|RP|RS|ZŁ)\.?$/;
+// Spaces, and the Swiss grouping apostrophe. A tab or a line break separates two numbers, so it stays.
+const IGNORED_CHARACTERS = /[^\S\t\r\n]|['’](?=\d{3}(\D|$))/g;
 const AFFIXED_NUMBER = /^([^\d.,]*)([\d.,]+)([^\d.,]+\.?)?$/;
 // Groups of two are the Indian convention: 1,23,456.
-const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,]\d{2,3})*[.,]\d{3}$/;
+const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,]\d{3}|,\d{2})*[.,]\d{3}$/;
 
 /** Reads a number as people type it, and returns it as an integer scaled by 10^fractionDigits. */
 export function parseDecimal(
   text: string,
   { fractionDigits, decimalSeparator }: DecimalFormat,
 ): DecimalResult {
-  const compactText = text.replace(/[\s'’]/g, '').toUpperCase();
+  const compactText = text.trim().replace(IGNORED_CHARACTERS, '').toUpperCase();
   if (compactText === '') return { errorCode: 'numberRequired' };
 
   const [, prefix = '', numberText = '', suffix = ''] = AFFIXED_NUMBER.exec(compactText) ?? [];

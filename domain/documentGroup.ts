@@ -67,3 +67,17 @@ export function findTotalChangeError(
   }
   return undefined;
 }
+
+type DatedMember = GroupMember & Pick<DocumentRecord, 'createdAt' | 'reissueOf'>;
+
+/** What was owed before `receipt` was first recorded, by today's total and today's active receipts. */
+export function calculateBalanceBefore(receipt: DatedMember, group: DatedMember[]): number {
+  function getFirstRecordedAt({ reissueOf, createdAt }: DatedMember): string {
+    const original = group.find((member) => member.id === reissueOf && member.createdAt < createdAt);
+    return original ? getFirstRecordedAt(original) : createdAt;
+  }
+  const recordedAt = getFirstRecordedAt(receipt);
+  return calculatePaymentState(
+    group.filter((member) => member.type !== 'receipt' || getFirstRecordedAt(member) < recordedAt),
+  ).balanceCents;
+}

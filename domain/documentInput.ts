@@ -25,6 +25,7 @@ export const DOCUMENT_FIELDS = [
   'issueDate',
   'validUntil',
   'dueDate',
+  'paidDate',
   'simpleReceipt',
   'items',
   'discountValue',
@@ -43,6 +44,7 @@ export function findInputErrors(input: DocumentInput): DocumentErrors {
     const field = DOCUMENT_FIELDS.find((name) => name === path[0]);
     if (field && isErrorCode(message)) errors[field] ??= message;
   }
+  if (input.paidDate !== null && input.paidDate > input.issueDate) errors.paidDate = 'paidDateTooLate';
   return { ...findContentErrors(input), ...errors };
 }
 

@@ -29,6 +29,8 @@ export const ERROR_CODES = [
   'dateInvalid',
   'dateBeforeIssueDate',
   'endDateBeforeStartDate',
+  'paidDateTooLate',
+  'clientAmbiguous',
   'emailInvalid',
   'taxIdInvalid',
   'pixKeyInvalid',

@@ -3,13 +3,7 @@ import { isErrorCode, type ErrorCode } from './errors';
 import { MAX_AMOUNT_CENTS } from './limits';
 import type { Locale } from './locale';
 import { calculateLineTotal } from './money';
-import {
-  formatNumberInput,
-  getMoneyRule,
-  getNumberRule,
-  parseNumberInput,
-  parseOptionalNumberInput,
-} from './numberInput';
+import { formatNumberInput, getMoneyRule, getNumberRule, parseNumberInput } from './numberInput';
 import { extractTaxRate, type Settings, type TaxRate } from './settings';
 
 /** A line item with its numbers as the user typed them. */
@@ -69,7 +63,7 @@ export function parseItemForm(
   { currency, decimalSeparator }: MoneyFormat,
 ): { item?: ItemContent; errors: ItemFormErrors } {
   const quantity = parseNumberInput(form.quantityText, getNumberRule('quantity', decimalSeparator));
-  const unitPrice = parseOptionalNumberInput(form.unitPriceText, getMoneyRule(currency, decimalSeparator));
+  const unitPrice = parseNumberInput(form.unitPriceText, getMoneyRule(currency, decimalSeparator));
   const result = itemContentSchema.safeParse({
     ...form,
     quantityThousandths: quantity.value,

@@ -46,8 +46,11 @@ export function parsePaymentAmount(
 export function createPaymentFormSchema(
   document: PayableDocument,
   decimalSeparator: Locale['decimalSeparator'],
+  today: string,
 ): z.ZodEffects<typeof paymentFormFields, PaymentInput> {
   return paymentFormFields.transform((values, context) => {
+    if (values.paidDate > today)
+      context.addIssue({ code: 'custom', path: ['paidDate'], message: 'paidDateTooLate' });
     const { value: amountCents, errorCode } = parsePaymentAmount(values, document, decimalSeparator);
     if (amountCents !== undefined) {
       return { amountCents, paidDate: values.paidDate, paymentMethod: values.paymentMethod };

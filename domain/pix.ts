@@ -27,7 +27,10 @@ const KEY_CLEANERS: Record<PixKeyType, (key: string) => string> = {
 
 /** Returns the key as banks register it, or null when it is not a valid key of `keyType`. */
 export function normalizePixKey(key: string, keyType: PixKeyType): string | null {
-  const keyInfo = getPixKeyInfo(KEY_CLEANERS[keyType](key));
+  const normalizedKey = KEY_CLEANERS[keyType](key);
+  // Without an area code, the library would read the calling code 55 as one.
+  if (keyType === 'phone' && !/^\+55\d{11}$/.test(normalizedKey)) return null;
+  const keyInfo = getPixKeyInfo(normalizedKey);
   return keyInfo?.type === (keyType === 'random' ? 'evp' : keyType) ? keyInfo.value : null;
 }
 
@@ -35,6 +38,8 @@ export function normalizePixKey(key: string, keyType: PixKeyType): string | null
 export function buildPixPayload({ amountCents, txid = '', ...receiver }: PixPayment): string | null {
   return generatePixPayload({
     ...receiver,
+    // Turns styled letters into plain ones; the library drops whatever is not ASCII.
+    merchantName: receiver.merchantName.normalize('NFKC'),
     amount: amountCents === undefined ? undefined : convertToMajorUnits(amountCents, 'BRL'),
     txid: txid.replace(/[^A-Za-z0-9]/g, '').slice(-MAX_TXID_LENGTH) || undefined,
   });

@@ -11,8 +11,13 @@ export interface CurrencyFigures {
 export interface ReportEntry
   extends
     DocumentListEntry,
-    Pick<DocumentRecord, 'paidDate' | 'paymentMethod' | 'taxCents' | 'sourceDocumentNumber'> {
+    Pick<
+      DocumentRecord,
+      'paidDate' | 'paymentMethod' | 'taxCents' | 'balanceAfterCents' | 'sourceDocumentNumber'
+    > {
   clientTaxId: string;
+  /** Whether the entry's group has an active invoice. */
+  hasInvoice: boolean;
 }
 
 /** A period's active documents and their sums, for the accountant. */
@@ -23,4 +28,9 @@ export interface Report {
   presentation: Presentation;
   currencyFigures: CurrencyFigures[];
   entries: ReportEntry[];
+}
+
+/** A sale's tax counts once: on its invoice, or else on its receipt for the whole total. */
+export function isTaxedSale({ type, hasInvoice, balanceAfterCents }: ReportEntry): boolean {
+  return type === 'invoice' || (type === 'receipt' && !hasInvoice && balanceAfterCents === null);
 }

@@ -1,6 +1,8 @@
+import { removeInvisibleCharacters } from './invisibleCharacters';
+
 /** Lowercases, strips accents and collapses spaces, because SQLite folds only ASCII. */
 export function normalizeSearchText(text: string): string {
-  return text
+  return removeInvisibleCharacters(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’]/g, "'")

@@ -6,8 +6,30 @@ import { isValidCpf } from '@brazilian-utils/brazilian-utils/is-valid-cpf';
 // Version 2 is the alphanumeric CNPJ, which includes the numeric one.
 const CNPJ_OPTIONS = { version: 2 } as const;
 
+const TAX_ID_NAMES: Record<string, string> = {
+  AR: 'CUIT',
+  CL: 'RUT',
+  CO: 'NIT',
+  ES: 'NIF',
+  MX: 'RFC',
+  PE: 'RUC',
+  PT: 'NIF',
+  UY: 'RUT',
+};
+
+export function findTaxIdName(country: string): string | undefined {
+  return TAX_ID_NAMES[country];
+}
+
+/** People paste an ID with its label, and "CPF" plus 11 digits would otherwise pass for a CNPJ. */
+export function removeTaxIdLabel(taxId: string): string {
+  return taxId.replace(/^\s*(CPF\/CNPJ|CPF|CNPJ|CUIT|RUT|NIT|NIF|CIF|RFC|RUC)[\s:]+/i, '');
+}
+
 export function compactTaxId(taxId: string): string {
-  return taxId.replace(/[\s./\-–]/g, '').toUpperCase();
+  return removeTaxIdLabel(taxId)
+    .replace(/[\s./\-–]/g, '')
+    .toUpperCase();
 }
 
 function getBrazilianKind(taxId: string): 'CPF' | 'CNPJ' | null {

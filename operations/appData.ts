@@ -6,7 +6,7 @@ import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { getTimestamp } from './clock';
 import { EXPORT_DIRECTORY, IMAGE_DIRECTORY, PDF_DIRECTORY, STAGING_DIRECTORY } from './directories';
 import { runAndLogError } from './runAndLogError';
-import { FLAG_NAMES, type PlatformServices, type Services } from './services';
+import { FLAG_NAMES, type FlagStore, type PlatformServices, type Services } from './services';
 
 /** Opens the database, and gives a fresh installation its default rows. */
 export async function openServices(platformServices: PlatformServices): Promise<Services> {
@@ -19,7 +19,6 @@ export async function openServices(platformServices: PlatformServices): Promise<
 /** Returns the app to the state of a fresh installation. */
 export async function deleteAllData(services: Services): Promise<void> {
   const { repository, files, flags } = services;
-  for (const flagName of FLAG_NAMES) await flags.removeFlag(flagName);
   repository.runTransaction(() => {
     repository.deleteAllRows();
     insertDefaultRows(services);
@@ -29,6 +28,11 @@ export async function deleteAllData(services: Services): Promise<void> {
   }
   runAndLogError(services, () => files.clearCache());
   runAndLogError(services, () => repository.compactDatabase());
+  await removeAllFlags(flags).catch(services.logError);
+}
+
+async function removeAllFlags(flags: FlagStore): Promise<void> {
+  for (const flagName of FLAG_NAMES) await flags.removeFlag(flagName);
 }
 
 function insertDefaultRows(services: Services): void {

@@ -38,18 +38,17 @@ export function getClient({ repository }: Services, clientId: string): Client {
   return client;
 }
 
-/** The one stored client that a typed name or a picked contact stands for. Namesakes match none. */
-export function findMatchingClient(
-  { repository }: Services,
-  { name, phone, address }: Party,
-): Client | undefined {
-  const phoneDigits = getInternationalDigits(phone, address.country);
-  const matches = repository
-    .listClientsNamed(name)
-    .filter(
-      (client) =>
-        phone === '' || getInternationalDigits(client.phone, client.address.country) === phoneDigits,
-    );
+/** The stored clients that have the same name, and no different phone number. */
+function listMatchingClients({ repository }: Services, party: Party): Client[] {
+  const getDigits = ({ phone, address }: Party): string => getInternationalDigits(phone, address.country);
+  return repository
+    .listClientsNamed(party.name)
+    .filter((client) => party.phone === '' || client.phone === '' || getDigits(client) === getDigits(party));
+}
+
+/** The client that a typed name or a picked contact stands for; undefined unless exactly one matches. */
+export function findMatchingClient(services: Services, party: Party): Client | undefined {
+  const matches = listMatchingClients(services, party);
   return matches.length === 1 ? matches[0] : undefined;
 }
 
@@ -65,9 +64,17 @@ export function listClientSuggestions({ repository }: Services, searchText: stri
 
 /** Returns the id of the editor's client, and creates that client when it is new. Call it inside a transaction. */
 export function resolveClientId(services: Services, client: Party & { id: string }): string {
-  const storedClient = findEditorClient(services, client);
-  if (!storedClient) insertClient(services, client.id, { ...client, notes: '' });
-  return storedClient?.id ?? client.id;
+  if (services.repository.findClient(client.id)) return client.id;
+  const [match, ...otherMatches] = listMatchingClients(services, client);
+  if (otherMatches.length > 0)
+    throw new AppError(
+      'clientAmbiguous',
+      `${otherMatches.length + 1} clients have the name of client ${client.id}`,
+    );
+  if (!match) insertClient(services, client.id, { ...client, notes: '' });
+  else if (match.phone === '' && client.phone !== '')
+    services.repository.updateClient({ ...match, phone: client.phone });
+  return match?.id ?? client.id;
 }
 
 function insertClient(services: Services, clientId: string, values: ClientFormValues): void {

@@ -1,7 +1,7 @@
 import type { Presentation } from '@/domain/document';
 import { PAGE_WIDTH_PIXELS } from '@/domain/page';
 import type { Issuer, Party } from '@/domain/party';
-import { formatBrazilianTaxId } from '@/domain/taxId';
+import { findTaxIdName, formatBrazilianTaxId, removeTaxIdLabel } from '@/domain/taxId';
 import { formatAddressLine } from '@/i18n/address';
 
 import { html, markAsTrusted, renderImage, type Html, type HtmlValue } from './html';
@@ -58,5 +58,7 @@ export function renderMultilineText(text: string): Html {
 export function formatTaxId({ taxId, address }: Party, { messages }: RenderContext): string {
   if (taxId === '') return '';
   const brazilianText = address.country === 'BR' ? formatBrazilianTaxId(taxId) : null;
-  return brazilianText ?? `${messages.foreignTaxId} ${taxId}`;
+  return (
+    brazilianText ?? `${findTaxIdName(address.country) ?? messages.foreignTaxId} ${removeTaxIdLabel(taxId)}`
+  );
 }

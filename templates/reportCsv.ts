@@ -1,7 +1,7 @@
 import { unparse } from 'papaparse';
 
 import { formatNumberInput, getMoneyRule } from '@/domain/numberInput';
-import type { Report, ReportEntry } from '@/domain/report';
+import { isTaxedSale, type Report, type ReportEntry } from '@/domain/report';
 import { getStatusLabel } from '@/domain/status';
 import { reportMessages } from '@/i18n/messages/report';
 import { getStatusName } from '@/i18n/statusName';
@@ -34,8 +34,12 @@ export function renderReportCsv({ entries, presentation, createdDate }: Report):
     [terms.client, (entry) => entry.clientName],
     [terms.taxId, (entry) => protectIdentifier(entry.clientTaxId)],
     [messages.currency, (entry) => entry.currency],
-    [messages.net, (entry) => formatAmount(entry.totalCents - entry.taxCents, entry.currency)],
-    [terms.tax, (entry) => formatAmount(entry.taxCents, entry.currency)],
+    [
+      messages.net,
+      (entry) =>
+        isTaxedSale(entry) ? formatAmount(entry.totalCents - entry.taxCents, entry.currency) : null,
+    ],
+    [terms.tax, (entry) => (isTaxedSale(entry) ? formatAmount(entry.taxCents, entry.currency) : null)],
     [terms.total, (entry) => formatAmount(entry.totalCents, entry.currency)],
     [
       messages.balance,

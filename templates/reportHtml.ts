@@ -1,6 +1,7 @@
+import type { DocumentType } from '@/domain/document';
 import { FIGURES } from '@/domain/documentFilter';
 import { sumCents } from '@/domain/money';
-import type { CurrencyFigures, Report, ReportEntry } from '@/domain/report';
+import { isTaxedSale, type CurrencyFigures, type Report, type ReportEntry } from '@/domain/report';
 import { PAYMENT_METHODS } from '@/domain/settings';
 import { reportMessages } from '@/i18n/messages/report';
 
@@ -49,7 +50,10 @@ function buildTables(
   const formatAmount = (amountCents: number): string => context.formatMoney(amountCents, currency);
   const buildSumRows = (label: string, amounts: number[]): string[][] =>
     amounts.length > 0 ? [[label, formatInteger(amounts.length), formatAmount(sumCents(amounts))]] : [];
-  const taxedInvoices = entries.filter((entry) => entry.type === 'invoice' && entry.taxCents > 0);
+  const listTaxAmounts = (type: DocumentType): number[] =>
+    entries
+      .filter((entry) => entry.type === type && isTaxedSale(entry) && entry.taxCents > 0)
+      .map((entry) => entry.taxCents);
 
   return [
     {
@@ -62,10 +66,8 @@ function buildTables(
           formatInteger(figures[figure].documentCount),
           formatAmount(figures[figure].amountCents),
         ]),
-        ...buildSumRows(
-          messages.taxInvoiced,
-          taxedInvoices.map((invoice) => invoice.taxCents),
-        ),
+        ...buildSumRows(messages.taxInvoiced, listTaxAmounts('invoice')),
+        ...buildSumRows(messages.taxOnReceipts, listTaxAmounts('receipt')),
       ],
     },
     {

@@ -16,7 +16,7 @@ export const DateSection = memo(function DateSection(): ReactElement {
   const [issueDate] = useDraftField('issueDate');
   const secondField = SECOND_DATE_FIELDS[type];
   const [secondDate, setSecondDate] = useDraftField(secondField);
-  const errorCode = useEditorState(({ errors }) => errors.validUntil ?? errors.dueDate);
+  const errorCode = useEditorState(({ errors }) => errors[secondField]);
 
   function changeIssueDate(date: string): void {
     const { draft, updateDraft } = store.getState();

@@ -82,7 +82,7 @@ function PaymentForm({
   const moneyRule = getMoneyRule(currency, decimalSeparator);
 
   const form = useForm<PaymentFormValues, unknown, PaymentInput>({
-    resolver: zodResolver(createPaymentFormSchema(document, decimalSeparator)),
+    resolver: zodResolver(createPaymentFormSchema(document, decimalSeparator, today)),
     defaultValues: {
       unit: 'amount',
       amount: formatNumberInput(request.amountCents ?? balanceCents, moneyRule),
@@ -125,7 +125,8 @@ function PaymentForm({
         <DateField
           label={terms.paidDate}
           value={paidDate}
-          onChange={(date) => form.setValue('paidDate', date)}
+          errorCode={form.formState.errors.paidDate && 'paidDateTooLate'}
+          onChange={(date) => form.setValue('paidDate', date, { shouldValidate: true })}
         />
         <PaymentMethodField
           value={paymentMethod}

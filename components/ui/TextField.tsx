@@ -5,6 +5,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { usePalette } from '@/context/theme';
 import type { ErrorCode } from '@/domain/errors';
 import { findLengthError, type TextLimit } from '@/domain/fieldSchemas';
+import { removeInvisibleCharacters } from '@/domain/invisibleCharacters';
 
 import { Caption } from './Caption';
 import { FieldBox } from './FieldBox';
@@ -56,6 +57,7 @@ export function TextField({
             {...getInputAppearance(palette)}
             {...(movesFocusOnReturn && NEXT_FIELD_PROPS)}
             {...inputProps}
+            onChangeText={(text) => inputProps.onChangeText(removeInvisibleCharacters(text))}
             onFocus={() => setIsFocused(true)}
             onBlur={(event) => {
               setIsFocused(false);

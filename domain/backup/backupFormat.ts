@@ -43,7 +43,7 @@ const IMAGE_SIGNATURE = /^(iVBORw0KGg|\/9j\/)/;
 
 export const backupImageSchema = z.object({
   path: imagePathSchema,
-  /** Null when the file was already missing on the phone that made the backup. */
+  /** Null when the file was already missing or damaged on the phone that made the backup. */
   base64: z
     .string()
     .refine((text) => IMAGE_SIGNATURE.test(text) && text.length % 4 === 0 && !/[^A-Za-z0-9+/=]/.test(text))

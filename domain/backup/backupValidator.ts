@@ -5,7 +5,6 @@ import { listDocumentImagePaths } from '../documentContent';
 import { extractPrefix, mergeUsedSeries, type UsedSeries } from '../numbering';
 import { clientSchema, type Client } from '../party';
 import { priceListEntrySchema, type PriceListEntry } from '../priceList';
-import { normalizeSearchText } from '../searchText';
 
 import {
   BACKUP_COLLECTIONS,
@@ -52,8 +51,8 @@ export class BackupValidator {
 
   parsePriceListEntry(value: unknown): PriceListEntry {
     const entry = this.parseRecord('priceList', priceListEntrySchema, value);
-    const keys = [entry.id, `${entry.currency}:${normalizeSearchText(entry.description)}`];
-    if (!addNewKeys(this.otherUniqueKeys, keys)) {
+    // Entries with the same description are merged on insert.
+    if (!addNewKeys(this.otherUniqueKeys, [entry.id])) {
       throw new BackupRecordError('priceList', entry.description.slice(0, MAX_LABEL_LENGTH), 'duplicate');
     }
     return entry;

@@ -17,6 +17,7 @@ export const reportMessages = defineCatalog({
     currency: 'Currency',
     net: 'Net',
     balance: 'Balance',
+    taxOnReceipts: 'Tax on receipts without an invoice',
   },
   'pt-BR': {
     title: 'Relatório',
@@ -34,6 +35,7 @@ export const reportMessages = defineCatalog({
     currency: 'Moeda',
     net: 'Sem imposto',
     balance: 'Saldo',
+    taxOnReceipts: 'Imposto nos recibos sem fatura',
   },
   es: {
     title: 'Informe',
@@ -51,5 +53,6 @@ export const reportMessages = defineCatalog({
     currency: 'Moneda',
     net: 'Base',
     balance: 'Saldo',
+    taxOnReceipts: 'Impuesto en recibos sin factura',
   },
 });

@@ -2,6 +2,7 @@ import {
   assertBackupSize,
   BACKUP_FORMAT,
   BACKUP_VERSION,
+  backupImageSchema,
   type BackupCollection,
   type BackupHeader,
   type BackupImage,
@@ -120,9 +121,10 @@ function buildHeader(services: Services): BackupHeader {
   };
 }
 
-/** One lost image must not prevent the backup of everything else. */
+/** One lost or damaged image must not prevent the backup of everything else. */
 async function readImage({ files }: Services, path: string): Promise<BackupImage> {
-  return { path, base64: files.getFileInfo(path)?.sizeBytes ? await files.readBase64(path) : null };
+  const image = { path, base64: files.getFileInfo(path)?.sizeBytes ? await files.readBase64(path) : null };
+  return backupImageSchema.safeParse(image).data ?? { path, base64: null };
 }
 
 function* iterateClients({ repository }: Services): Generator<Client> {

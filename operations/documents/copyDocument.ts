@@ -1,5 +1,8 @@
-import { copyContent } from '@/domain/documentContent';
+import type { DocumentContent, StoredDocument } from '@/domain/document';
+import { copyContent, isJobDetailsEmpty } from '@/domain/documentContent';
 import { calculatePaymentState } from '@/domain/documentGroup';
+import { AppError } from '@/domain/errors';
+import { createEmptyAddress } from '@/domain/party';
 
 import { getTimestamp, getToday } from '../clock';
 import { commitChange } from '../commitChange';
@@ -7,6 +10,7 @@ import type { Services } from '../services';
 
 import { activateIfDraft, buildActiveDocument, createNumberedDraft, reconcileGroup } from './documentSteps';
 import { assertActionAvailable, getDocument } from './readDocument';
+import { refreshReceiptBalance } from './receiptBalance';
 
 // Each operation returns the id of the document that it creates.
 
@@ -15,12 +19,28 @@ export function duplicateDocument(services: Services, documentId: string): strin
   return commitChange(services, () => {
     const source = getDocument(services, documentId);
     const content = copyContent(source, source.type, getToday(services), repository.getSettings());
-    // A duplicate is a new job, so the old job's dates do not apply.
-    const jobDetails = content.jobDetails && { ...content.jobDetails, startDate: null, endDate: null };
-    const duplicate = createNumberedDraft(services, source, { ...content, jobDetails });
+    const duplicate = createNumberedDraft(services, source, removeJobSpecificContent(content, source));
     repository.insertDocuments([duplicate]);
     return duplicate.id;
   });
+}
+
+/** A duplicate is a new job, often for another client, and pays nothing off its source's invoice. */
+function removeJobSpecificContent(content: DocumentContent, source: StoredDocument): DocumentContent {
+  const { jobDetails, simpleReceipt } = content;
+  const reusableDetails = jobDetails && {
+    ...jobDetails,
+    address: createEmptyAddress(jobDetails.address.country),
+    startDate: null,
+    endDate: null,
+  };
+  return {
+    ...content,
+    photos: [],
+    jobDetails: reusableDetails && !isJobDetailsEmpty(reusableDetails) ? reusableDetails : null,
+    simpleReceipt:
+      simpleReceipt && source.sourceDocumentNumber ? { ...simpleReceipt, description: '' } : simpleReceipt,
+  };
 }
 
 export function convertToInvoice(services: Services, quoteId: string): string {
@@ -37,8 +57,16 @@ export function convertToInvoice(services: Services, quoteId: string): string {
       documentGroupId,
       sourceDocumentId: quote.id,
     };
-    const isPaid = calculatePaymentState(repository.listGroupMembers(documentGroupId)).balanceCents === 0;
-    repository.insertDocuments([isPaid ? buildActiveDocument(services, invoice) : invoice]);
+    const { amountPaidCents, balanceCents } = calculatePaymentState(
+      repository.listGroupMembers(documentGroupId),
+    );
+    if (quote.totalCents < amountPaidCents) {
+      throw new AppError(
+        'totalBelowAmountPaid',
+        `totalCents must be at least ${amountPaidCents}, received ${quote.totalCents}`,
+      );
+    }
+    repository.insertDocuments([balanceCents === 0 ? buildActiveDocument(services, invoice) : invoice]);
     reconcileGroup(services, documentGroupId);
     return invoice.id;
   });
@@ -73,7 +101,14 @@ export function reissueDocument(services: Services, documentId: string): string 
       replacedDocumentNumber: original.number,
     });
     if (original.status === 'accepted') replacement.status = 'accepted';
-    repository.insertDocuments([replacement]);
+    repository.insertDocuments([refreshReceiptBalance(services, original, replacement)]);
+
+    // The original is now read-only, so its recovered editor work continues on the replacement.
+    const editorDraft = repository.listEditorDrafts().find(({ id }) => id === original.id);
+    if (editorDraft)
+      repository.saveEditorDraft({ ...editorDraft, id: replacement.id, newSignaturePath: null });
+    repository.deleteEditorDraft(original.id);
+
     reconcileGroup(services, documentGroupId);
     return replacement.id;
   });

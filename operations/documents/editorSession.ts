@@ -8,7 +8,7 @@ import {
   listDraftImagePaths,
   type EditorDraft,
 } from '@/domain/editorDraft';
-import { extractParty } from '@/domain/party';
+import { extractParty, type Party } from '@/domain/party';
 
 import { getClient } from '../clients';
 import { getToday } from '../clock';
@@ -27,10 +27,15 @@ export interface EditorSession {
   group: GroupMember[];
 }
 
-/** Returns undefined when `target.documentId` is unknown. */
+/** Returns undefined when an id in `target` is unknown. */
 export function loadEditorSession(services: Services, target: EditorTarget): EditorSession | undefined {
   const { repository } = services;
-  if ('type' in target) return createBlankSession(services, target.type, target.clientId ?? null);
+  if ('type' in target) {
+    const { type, clientId = null } = target;
+    return clientId === null || repository.findClient(clientId)
+      ? createBlankSession(services, type, clientId)
+      : undefined;
+  }
 
   const recoveredDraft = repository.listEditorDrafts().find((draft) => draft.id === target.documentId);
   const storedDocument = repository.findDocument(target.documentId);
@@ -40,11 +45,12 @@ export function loadEditorSession(services: Services, target: EditorTarget): Edi
     );
   }
 
-  const { id, type, currency, clientId, documentGroupId } = storedDocument;
+  const { id, type, currency, clientId, clientSnapshot, documentGroupId } = storedDocument;
   const initialDraft = createDraft(
     services,
     { ...extractContent(storedDocument), id, type, currency },
     clientId,
+    clientSnapshot,
   );
   return {
     draft: recoveredDraft ?? initialDraft,
@@ -81,8 +87,12 @@ function createDraft(
   services: Services,
   fields: Omit<DocumentInput, 'client' | 'newSignaturePath'>,
   clientId: string | null,
+  clientSnapshot: Party | null = null,
 ): EditorDraft {
-  const client = clientId === null ? null : { ...extractParty(getClient(services, clientId)), id: clientId };
+  const client =
+    clientId === null
+      ? null
+      : { ...extractParty(clientSnapshot ?? getClient(services, clientId)), id: clientId };
   return createEditorDraft(
     { ...fields, client, newSignaturePath: null },
     services.device.getLocale().decimalSeparator,

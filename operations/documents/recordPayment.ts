@@ -1,4 +1,4 @@
-import type { DocumentContent, StoredDocument } from '@/domain/document';
+import { documentContentSchema, type DocumentContent, type StoredDocument } from '@/domain/document';
 import { copyContent, createBlankContent } from '@/domain/documentContent';
 import { calculatePaymentState, findPaymentError } from '@/domain/documentGroup';
 import { AppError } from '@/domain/errors';
@@ -14,10 +14,22 @@ import { getCurrentPresentation } from '../settings';
 import { activateIfDraft, buildActiveDocument, createNumberedDraft, reconcileGroup } from './documentSteps';
 import { assertActionAvailable, getDocument } from './readDocument';
 
+/** What the user had already entered on a receipt that turns out to pay an invoice. */
+export type ReceiptExtras = Partial<Pick<DocumentContent, 'notes' | 'photos'>>;
+const receiptExtrasSchema = documentContentSchema.pick({ notes: true, photos: true }).partial();
+
 /** Mark paid on an invoice, and Convert to receipt on a quote. Returns the id of the issued receipt. */
-export function recordPayment(services: Services, documentId: string, input: PaymentInput): string {
+export function recordPayment(
+  services: Services,
+  documentId: string,
+  input: PaymentInput,
+  enteredContent: ReceiptExtras = {},
+): string {
   const { repository } = services;
   const { amountCents, paidDate, paymentMethod } = parseInput(paymentInputSchema, input);
+  const extras = parseInput(receiptExtrasSchema, enteredContent);
+  if (paidDate > getToday(services))
+    throw new AppError('paidDateTooLate', `paidDate must not be after today, received ${paidDate}`);
 
   return commitChange(services, () => {
     const source = getDocument(services, documentId);
@@ -39,7 +51,7 @@ export function recordPayment(services: Services, documentId: string, input: Pay
       ...createNumberedDraft(
         services,
         { ...source, type: 'receipt' },
-        { ...content, paidDate, paymentMethod },
+        { ...content, ...extras, paidDate, paymentMethod },
       ),
       documentGroupId: source.documentGroupId,
       sourceDocumentId: source.id,

@@ -6,7 +6,7 @@ import { findTotalChangeError } from '@/domain/documentGroup';
 import {
   documentInputSchema,
   findCompletenessErrors,
-  findContentErrors,
+  findInputErrors,
   type DocumentInput,
 } from '@/domain/documentInput';
 import { AppError } from '@/domain/errors';
@@ -27,12 +27,13 @@ import {
   takeClientSnapshot,
 } from './documentSteps';
 import { assertActionAvailable } from './readDocument';
+import { refreshReceiptBalance } from './receiptBalance';
 
 /** Creates the document as a draft, or edits the stored one that has `input.id`. */
 export function saveDocument(services: Services, uncheckedInput: DocumentInput): void {
   const { repository } = services;
+  assertNoErrors(findInputErrors(uncheckedInput));
   const input = parseInput(documentInputSchema, uncheckedInput);
-  assertNoErrors(findContentErrors(input));
   const storedDocument = repository.findDocument(input.id);
 
   commitChange(services, () => {
@@ -86,13 +87,11 @@ function editDocument(
   const isValidAgain =
     stored.status === 'expired' && edited.validUntil !== null && edited.validUntil >= getToday(services);
   if (isValidAgain || stored.clientApproval !== null) edited.status = 'sent';
-  if (stored.balanceAfterCents !== null) {
-    edited.balanceAfterCents = Math.max(0, stored.balanceAfterCents + stored.totalCents - edited.totalCents);
-  }
 
-  repository.updateDocumentRecord(edited);
+  repository.updateDocumentRecord(refreshReceiptBalance(services, stored, edited));
   repository.replaceItemsAndPhotos(edited);
   reconcileGroup(services, stored.documentGroupId);
+  if (!dequal(input.jobDetails, stored.jobDetails)) storeLastUsedValues(services, input);
 }
 
 function assertFitsGroup({ repository }: Services, stored: StoredDocument, edited: StoredDocument): void {

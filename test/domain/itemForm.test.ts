@@ -3,7 +3,7 @@ import { calculateLineTotal } from '@/domain/money';
 
 const parseForm = (change: Partial<ItemForm>, currency = 'USD') =>
   parseItemForm(
-    { ...createBlankItemForm('key', null), description: 'Cable', ...change },
+    { ...createBlankItemForm('key', null), description: 'Cable', unitPriceText: '1', ...change },
     { currency, decimalSeparator: '.' },
   );
 
@@ -20,6 +20,7 @@ describe('parseItemForm', () => {
 
   it.each([
     [{ description: ' ' }, { description: 'descriptionRequired' }],
+    [{ unitPriceText: '' }, { unitPrice: 'numberRequired' }],
     [{ quantityText: '0' }, { quantity: 'quantityNotPositive' }],
     [{ quantityText: '1000000' }, { quantity: 'quantityTooLarge' }],
     [{ unitPriceText: '10000000000' }, { unitPrice: 'amountTooLarge' }],

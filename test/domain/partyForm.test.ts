@@ -1,6 +1,6 @@
 import { createEmptyParty, type Party } from '@/domain/party';
 import { clientFormSchema } from '@/domain/partyForm';
-import { needsCheckDigitHint } from '@/domain/taxId';
+import { hasValidCheckDigits, needsCheckDigitHint } from '@/domain/taxId';
 
 function findErrorCode(change: Partial<Party>, country = 'BR') {
   return clientFormSchema.safeParse({
@@ -43,5 +43,11 @@ describe('needsCheckDigitHint', () => {
     ['111', false],
   ])('for %s is %s', (taxId, expected) => {
     expect(needsCheckDigitHint(taxId, 'BR')).toBe(expected);
+  });
+});
+
+describe('hasValidCheckDigits', () => {
+  it.each(['CPF 390.533.447-05', 'cnpj: 11.222.333/0001-81'])('ignores the label in "%s"', (taxId) => {
+    expect(hasValidCheckDigits(taxId)).toBe(true);
   });
 });

@@ -29,6 +29,7 @@ describe('paymentInstructionsFormSchema', () => {
   });
 
   it.each([
+    [{ pixKeyType: 'phone' as const, pixKey: '98765-4321' }, 'pixKeyInvalid'],
     [{ pixKey: '111.222.444-05' }, 'pixKeyInvalid'],
     [{ pixKey: 'contato@example.com' }, 'pixKeyInvalid'],
     [{ pixKey: '390.533.447-05', pixCity: '' }, 'pixCityRequired'],

@@ -193,6 +193,12 @@ describe('a backup of linked, signed documents', () => {
     await expect(stageBackup(target.services, file)).rejects.toThrow(matchErrorCode('backupTooLarge'));
   });
 
+  it('restores when an image was already damaged at export', async () => {
+    source.services.files.writeBase64(source.listFilePaths('images')[0]!, 'AAAA');
+    await restoreBackupText(target.services, await exportBackupText(source.services));
+    expect(dumpTables(target)).toEqual(dumpTables(source));
+  });
+
   it('restores when an image was already lost at export', async () => {
     source.services.files.deleteDirectory('images');
     await restoreBackupText(target.services, await exportBackupText(source.services));

@@ -1,8 +1,10 @@
 import type { Photo } from '@/domain/document';
 import { createJobDetails } from '@/domain/documentContent';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { changeStatus } from '@/operations/documents/changeStatus';
 import { convertToInvoice, duplicateDocument, reissueDocument } from '@/operations/documents/copyDocument';
 import { deleteDocument } from '@/operations/documents/deleteDocument';
+import { loadEditorSession } from '@/operations/documents/editorSession';
 import { getDocument } from '@/operations/documents/readDocument';
 import { approveQuote } from '@/operations/documents/signDocument';
 import type { Services } from '@/operations/services';
@@ -29,6 +31,29 @@ beforeEach(async () => {
   services = phone.services;
 });
 
+describe('duplicateDocument', () => {
+  it('keeps only the reusable part of a job', () => {
+    const reusableDetails = { ...createJobDetails('US', DEFAULT_SETTINGS), warranty: '90 days' };
+    const quoteId = addDraft(services, {
+      jobDetails: {
+        ...reusableDetails,
+        startDate: TODAY,
+        address: { ...reusableDetails.address, city: 'Springfield' },
+      },
+      photos: [{ path: addImage(services), caption: '' }],
+    });
+    expect(getDocument(services, duplicateDocument(services, quoteId))).toMatchObject({
+      jobDetails: reusableDetails,
+      photos: [],
+    });
+  });
+
+  it('does not describe the copy of a receipt as a payment of its invoice', () => {
+    const receiptId = addPayment(services, addSentDocument(services, { type: 'invoice' }), 100);
+    expect(getPrintedText(services, duplicateDocument(services, receiptId))).not.toContain('INV-0001');
+  });
+});
+
 describe('convertToInvoice', () => {
   it('makes a draft of today with the discounted total', () => {
     phone.setDate('2027-01-28');
@@ -53,6 +78,15 @@ describe('convertToInvoice', () => {
     const quoteId = addSentDocument(services);
     convertToInvoice(services, quoteId);
     expect(() => convertToInvoice(services, quoteId)).toThrow(matchErrorCode('actionUnavailable'));
+  });
+
+  it('refuses a quote whose total is below the amount paid', () => {
+    const quoteId = addSentDocument(services);
+    const invoiceId = convertToInvoice(services, quoteId);
+    saveEdit(services, invoiceId, { items: [buildItem({ unitPriceCents: 100_000 })] });
+    addPayment(services, invoiceId, 80_000);
+    changeStatus(services, invoiceId, 'cancelled');
+    expect(() => convertToInvoice(services, quoteId)).toThrow(matchErrorCode('totalBelowAmountPaid'));
   });
 
   it('swaps the default notes of a quote for those of an invoice', () => {
@@ -96,12 +130,19 @@ describe('reissueDocument', () => {
     expect(getPrintedText(services, replacementId)).toContain('Replaces No. QUO-0001');
   });
 
+  it('moves recovered editor work to the replacement', () => {
+    const documentId = addSentDocument(services);
+    services.repository.saveEditorDraft(loadEditorSession(services, { documentId })!.draft);
+    const replacementId = reissueDocument(services, documentId);
+    expect(services.repository.listEditorDrafts()).toMatchObject([{ id: replacementId }]);
+  });
+
   it('is not available for a draft', () => {
     expect(() => reissueDocument(services, addDraft(services))).toThrow(matchErrorCode('actionUnavailable'));
   });
 });
 
-describe.each(Object.entries({ duplicateDocument, convertToInvoice, reissueDocument }))(
+describe.each(Object.entries({ convertToInvoice, reissueDocument }))(
   '%s of a signed quote with job details',
   (_name, copyDocument) => {
     const jobDetails = { ...createJobDetails('US', DEFAULT_SETTINGS), warranty: '90 days' };

@@ -36,7 +36,7 @@ describe('exportBackup', () => {
   });
 
   it('refuses a file that a restore would refuse for its size', async () => {
-    updateProfile(services, { logoPath: storeImage(services, 'A'.repeat(500_000), 'png') });
+    updateProfile(services, { logoPath: storeImage(services, `/9j/${'A'.repeat(500_000)}`, 'jpg') });
     await expect(exportBackup(services)).rejects.toThrow(matchErrorCode('backupTooLarge'));
   });
 

@@ -1,5 +1,5 @@
 import { parsePaymentAmount } from '@/domain/paymentForm';
-import { convertToInvoice } from '@/operations/documents/copyDocument';
+import { convertToInvoice, reissueDocument } from '@/operations/documents/copyDocument';
 import { deleteDocument } from '@/operations/documents/deleteDocument';
 import { getDocument } from '@/operations/documents/readDocument';
 import { recordPayment } from '@/operations/documents/recordPayment';
@@ -13,6 +13,7 @@ import {
   getDetail,
   getFigureAmounts,
   getPrintedText,
+  saveEdit,
   VAT,
 } from '@/test/support/documentBuilders';
 import { matchErrorCode } from '@/test/support/errorMatcher';
@@ -75,6 +76,13 @@ describe('recordPayment', () => {
     );
   });
 
+  it('rejects a date after today', () => {
+    const payment = { amountCents: 1, paidDate: '2027-01-09', paymentMethod: 'cash' } as const;
+    expect(() => recordPayment(services, addDraft(services), payment)).toThrow(
+      matchErrorCode('paidDateTooLate'),
+    );
+  });
+
   it('remembers the method', () => {
     recordPayment(services, addDraft(services), { amountCents: 1, paidDate: TODAY, paymentMethod: 'card' });
     expect(services.repository.getSettings().lastPaymentMethod).toBe('card');
@@ -84,5 +92,33 @@ describe('recordPayment', () => {
     const invoiceId = addSentDocument(services, { type: 'invoice' });
     deleteDocument(services, addPayment(services, invoiceId));
     expect(getDocument(services, invoiceId).status).toBe('sent');
+  });
+});
+
+describe('after payments of 200 and 300 on an invoice of 500', () => {
+  let firstId: string;
+  let lastId: string;
+  beforeEach(() => {
+    const invoiceId = addSentDocument(services, { type: 'invoice' });
+    firstId = addPayment(services, invoiceId, 20_000);
+    lastId = addPayment(services, invoiceId);
+  });
+
+  it('a lowered last receipt prints as a partial payment with its balance', () => {
+    saveEdit(services, lastId, {
+      simpleReceipt: { ...getDocument(services, lastId).simpleReceipt!, amountCents: 25_000 },
+    });
+    expect(getPrintedText(services, lastId)).toMatch(/Partial payment.*Remaining balance \$50\.00/);
+  });
+
+  it('a reissue of the first receipt prints the balance after that payment', () => {
+    expect(
+      getDocument(services, reissueDocument(services, reissueDocument(services, firstId))).balanceAfterCents,
+    ).toBe(30_000);
+  });
+
+  it('a reissue of the last receipt reflects the delete of the first', () => {
+    deleteDocument(services, firstId);
+    expect(getDocument(services, reissueDocument(services, lastId)).balanceAfterCents).toBe(20_000);
   });
 });

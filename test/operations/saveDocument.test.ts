@@ -1,5 +1,7 @@
 import type { ErrorCode } from '@/domain/errors';
+import { createEmptyParty } from '@/domain/party';
 import { getMonthPeriod } from '@/domain/period';
+import { saveClient } from '@/operations/clients';
 import { expireQuotes } from '@/operations/documents/changeStatus';
 import { convertToInvoice } from '@/operations/documents/copyDocument';
 import { deleteDocument } from '@/operations/documents/deleteDocument';
@@ -48,11 +50,25 @@ describe('a new document', () => {
     expect(services.repository.countClients()).toBe(1);
   });
 
+  it('rejects a typed name that two clients have', () => {
+    for (const phone of ['555-0100', '555-0199'])
+      saveClient(services, services.createId(), {
+        ...createEmptyParty('US'),
+        name: 'Hilltop Gym',
+        phone,
+        notes: '',
+      });
+    expect(() => addDraft(services, { clientName: 'Hilltop Gym' })).toThrow(
+      matchErrorCode('clientAmbiguous'),
+    );
+  });
+
   it('may be a draft without a client or a total', () => {
     expect(getDocument(services, addDraft(services, { client: null, priceCents: 0 })).status).toBe('draft');
   });
 
   it.each<[ErrorCode, DocumentOverrides]>([
+    ['paidDateTooLate', { type: 'receipt', paidDate: '2027-01-09' }],
     ['itemRequired', { items: [] }],
     ['tooManyItems', { items: Array(501).fill(buildItem()) }],
     ['notesTooLong', { notes: 'x'.repeat(10_001) }],

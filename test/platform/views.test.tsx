@@ -53,6 +53,7 @@ it('a select field in a sheet takes the value from the native picker', async () 
   await launchApp(await createTestPhone(), '/editor?type=quote');
   await pressButtons('Add item');
   await typeText('Description', 'Labor');
+  await typeText('Unit price', '0');
   if (Platform.OS === 'ios') await pressButtons('Unit');
   act(() => void getTopLayer().UNSAFE_getByType(Picker).props.onValueChange('h'));
   if (Platform.OS === 'ios') await pressButtons('Done');

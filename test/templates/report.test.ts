@@ -2,9 +2,11 @@ import { parse } from 'papaparse';
 
 import { createEmptyParty } from '@/domain/party';
 import { getMonthPeriod } from '@/domain/period';
+import { convertToInvoice } from '@/operations/documents/copyDocument';
 import { createReportCsv, createReportPdf } from '@/operations/report';
 import { BRAZIL_LOCALE, TODAY, US_LOCALE } from '@/test/support/constants';
 import {
+  addDraft,
   addPayment,
   addSentDocument,
   buildItem,
@@ -47,6 +49,20 @@ describe('the CSV report', () => {
       expect(readFirstRow(await createCsv({ clientName }))?.Client).toBe(`'${clientName}`);
     },
   );
+
+  it('lists the tax of each sale once', async () => {
+    const { services } = await createTestPhone();
+    const items = [buildItem({ taxRate: VAT })];
+    addPayment(services, convertToInvoice(services, addDraft(services, { items })));
+    addSentDocument(services, { type: 'receipt', items });
+    const csv = services.files.readText(createReportCsv(services, getMonthPeriod(TODAY)));
+    expect(parse<Record<string, string>>(csv, { header: true }).data.map((row) => row.Tax)).toEqual([
+      '',
+      '100.00',
+      '',
+      '100.00',
+    ]);
+  });
 
   it('keeps the leading zero of a tax ID', async () => {
     const client = {
