@@ -55,11 +55,12 @@ function canReopenInvoice(invoice: GroupMember, group: GroupMember[]): boolean {
   return !findUncancelledInvoice(group) && invoice.totalCents >= calculatePaymentState(group).amountPaidCents;
 }
 
-export type NextStep = 'share' | 'convertToInvoice' | 'recordPayment';
+export type NextStep = 'share' | 'convertToInvoice' | 'openInvoice' | 'recordPayment';
 
 export function getNextStep(document: GroupMember, group: GroupMember[]): NextStep {
   if (document.status === 'draft' || document.status === 'rejected') return 'share';
   const actions = getAvailableActions(document, group);
   if (actions.convertToInvoice) return 'convertToInvoice';
+  if (document.type === 'quote' && isActive(document)) return 'openInvoice';
   return actions.recordPayment ? 'recordPayment' : 'share';
 }

@@ -10,7 +10,7 @@ import {
   type DocumentErrors,
   type DocumentInput,
 } from './documentInput';
-import { createBlankItemForm, isItemFormBlank, type ItemForm } from './itemForm';
+import { CLOSED_ITEM_FORM, isItemFormBlank, parseItemForm, type ItemForm } from './itemForm';
 import type { Locale } from './locale';
 import {
   formatNumberInput,
@@ -58,7 +58,7 @@ export function createEditorDraft(
     ...fields,
     decimalSeparator,
     items: items.map((item, index) => ({ ...extractItemContent(item), key: String(index) })),
-    itemForm: createBlankItemForm('unused', null),
+    itemForm: CLOSED_ITEM_FORM,
     isSimpleReceipt: simpleReceipt !== null,
     simpleDescription: simpleReceipt?.description ?? '',
     simpleAmountText: formatUnlessZero(
@@ -93,6 +93,7 @@ export const PRICED_FIELDS: (keyof EditorDraft)[] = [
   'simpleAmountText',
   'discountType',
   'discountText',
+  'pricesIncludeTax',
 ];
 
 export function calculateDraftTotals(draft: EditorDraft): Totals {
@@ -123,9 +124,13 @@ export function hasSamePrintedFields(first: EditorDraft, second: EditorDraft): b
   return dequal(first.items, second.items) && dequal(buildOtherFields(first), buildOtherFields(second));
 }
 
-/** Whether the item sheet holds a typed item that is not in the document yet. */
-export function hasUnfinishedItem({ itemForm, items }: EditorDraft): boolean {
-  return itemForm.isNew && !isItemFormBlank(itemForm) && !items.some(({ key }) => key === itemForm.key);
+/** Whether the item sheet holds input that is not in the document yet. */
+export function hasUnfinishedItem(draft: EditorDraft): boolean {
+  const { itemForm, items } = draft;
+  const item = items.find(({ key }) => key === itemForm.key);
+  return item
+    ? !dequal(parseItemForm(itemForm, draft).item, extractItemContent(item))
+    : !isItemFormBlank(itemForm);
 }
 
 /** Whether leaving the editor would lose something that the user entered. */

@@ -40,6 +40,9 @@ export function createBlankItemForm(key: string, taxRate: TaxRate | null): ItemF
   };
 }
 
+/** The form's value while the item sheet is closed. */
+export const CLOSED_ITEM_FORM = createBlankItemForm('closed', null);
+
 export function createItemForm(
   item: ItemContent & { key: string },
   { currency, decimalSeparator }: MoneyFormat,

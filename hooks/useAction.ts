@@ -2,10 +2,8 @@ import { useCallback, useRef, useState } from 'react';
 
 import { useServices } from '@/context/services';
 import { getErrorCode, isUnexpectedError } from '@/domain/errors';
+import { DOUBLE_TAP_WINDOW_MS } from '@/store/doubleTapStore';
 import { showError } from '@/store/toastStore';
-
-// A synchronous operation has finished before the second tap of a double tap lands.
-const DOUBLE_TAP_WINDOW_MS = 500;
 
 export interface Action<Arguments extends unknown[] = []> {
   run: (...taskArguments: Arguments) => void;

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { DOCUMENT_TYPES } from '@/domain/document';
+import { DOCUMENT_TYPES, type DocumentType } from '@/domain/document';
 import { termMessages } from '@/i18n/messages/terms';
+import { useDialogStore } from '@/store/dialogStore';
 
 export function useHomeScreenShortcuts(isEnabled: boolean): void {
   const { shortcuts, logError } = useServices();
@@ -16,9 +17,16 @@ export function useHomeScreenShortcuts(isEnabled: boolean): void {
       .catch(logError);
   }, [shortcuts, logError, newDocument]);
 
+  const [request, setRequest] = useState<{ type: DocumentType }>();
+  useEffect(() => shortcuts.addListener((type) => setRequest({ type })), [shortcuts]);
+
+  // A screen that is pushed under an open sheet would strand that sheet, so the request waits for it.
+  const canOpenEditor = useDialogStore((state) => state.visibleSheetIds.length === 0) && isEnabled;
+  const handledRequest = useRef(request);
   useEffect(() => {
-    if (!isEnabled) return undefined;
+    if (!canOpenEditor || request === handledRequest.current) return;
+    handledRequest.current = request;
     // A push leaves an editor that is already open, and its unsaved work, below the new one.
-    return shortcuts.addListener((type) => router.push({ pathname: '/editor', params: { type } }));
-  }, [shortcuts, isEnabled]);
+    router.push({ pathname: '/editor', params: request });
+  }, [request, canOpenEditor]);
 }

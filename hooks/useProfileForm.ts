@@ -33,7 +33,8 @@ export function useLogoPicker(): Action {
     async function restoreForm(): Promise<void> {
       const storedJson = await flags.getFlag('profileFormDraft');
       if (storedJson === null) return;
-      reset(JSON.parse(storedJson), { keepDefaultValues: true });
+      // The action below wrote this from getValues(); it is unvalidated input, as the form holds it.
+      reset(JSON.parse(storedJson) as ProfileFormValues, { keepDefaultValues: true });
       await flags.removeFlag('profileFormDraft');
     }
     restoreForm().catch(logError);

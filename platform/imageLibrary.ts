@@ -8,7 +8,7 @@ import {
 } from 'expo-image-picker';
 
 import { calculateFittedWidth } from '@/domain/imageSize';
-import type { ImageLibrary, PickedImage } from '@/operations/services';
+import type { ImageEncoding, ImageLibrary, PickedImage } from '@/operations/services';
 
 const SAVE_FORMATS = { png: SaveFormat.PNG, jpeg: SaveFormat.JPEG };
 
@@ -37,20 +37,25 @@ export const phoneImageLibrary: ImageLibrary = {
   },
 
   async encodeImage({ uri }, encoding) {
+    const output = new File(await saveResizedImage(uri, encoding));
+    return output.base64().finally(() => output.delete());
+  },
+};
+
+async function saveResizedImage(uri: string, encoding: ImageEncoding): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  const nativeObjects = new Set<{ release: () => void }>([context]);
+  try {
     // The decoded size is used, because the picker's may be from before the EXIF rotation.
-    const context = ImageManipulator.manipulate(uri);
     const original = await context.renderAsync();
+    nativeObjects.add(original);
     const width = calculateFittedWidth(original, encoding);
     // `resize` would also enlarge.
     const image = width < original.width ? await context.resize({ width }).renderAsync() : original;
-    const output = new File(
-      (await image.saveAsync({ format: SAVE_FORMATS[encoding.format], compress: encoding.quality })).uri,
-    );
+    nativeObjects.add(image);
+    return (await image.saveAsync({ format: SAVE_FORMATS[encoding.format], compress: encoding.quality })).uri;
+  } finally {
     // A decoded photo holds tens of megabytes of native memory, which the garbage collector does not see.
-    for (const nativeObject of new Set([image, original, context])) nativeObject.release();
-
-    const base64 = await output.base64();
-    output.delete();
-    return base64;
-  },
-};
+    for (const nativeObject of nativeObjects) nativeObject.release();
+  }
+}

@@ -11,12 +11,13 @@ import {
   type EditorDraft,
   type EditorItem,
 } from '@/domain/editorDraft';
-import type { ErrorCode } from '@/domain/errors';
 import type { Totals } from '@/domain/totals';
 import type { EditorSession } from '@/operations/documents/editorSession';
 
 export interface EditorState extends EditorSession {
   totals: Totals;
+  /** Set by a save: `complete` adds the checks for leaving draft. */
+  validationMode: 'off' | 'fields' | 'complete';
   /** Empty until a save is rejected; from then on it follows the draft. */
   errors: DocumentErrors;
   /** Whether an edit removed a signature that was drawn in this editor. */
@@ -35,8 +36,6 @@ export type EditorStore = StoreApi<EditorState>;
 
 export function createEditorStore(session: EditorSession): EditorStore {
   return createStore<EditorState>((set, get) => {
-    let findErrors: (draft: EditorDraft) => DocumentErrors = () => ({});
-
     function updateDraft(change: Partial<EditorDraft>): void {
       const previousDraft = get().draft;
       const draft = { ...previousDraft, ...change };
@@ -49,7 +48,7 @@ export function createEditorStore(session: EditorSession): EditorStore {
       set({
         draft,
         totals,
-        errors: findErrors(draft),
+        errors: findEditorErrors({ ...get(), draft }),
         wasSignatureCleared: clearsSignature || get().wasSignatureCleared,
       });
     }
@@ -57,6 +56,7 @@ export function createEditorStore(session: EditorSession): EditorStore {
     return {
       ...session,
       totals: calculateDraftTotals(session.draft),
+      validationMode: 'off',
       errors: {},
       wasSignatureCleared: false,
       isClosed: false,
@@ -81,22 +81,19 @@ export function createEditorStore(session: EditorSession): EditorStore {
       },
 
       validateDraft(isSharing) {
-        const mustBeComplete = isSharing || !isEditingDraft(session);
-        findErrors = (draft) => ({
-          total: findGroupError(session, draft),
-          ...findDraftErrors(draft, mustBeComplete),
-        });
-        set({ errors: findErrors(get().draft) });
+        set({ validationMode: isSharing || !isEditingDraft(session) ? 'complete' : 'fields' });
+        set({ errors: findEditorErrors(get()) });
         return get().errors;
       },
     };
   });
 }
 
-function findGroupError({ storedDocument, group }: EditorSession, draft: EditorDraft): ErrorCode | undefined {
-  return (
-    storedDocument && findTotalChangeError(storedDocument, calculateDraftTotals(draft).totalCents, group)
-  );
+function findEditorErrors({ draft, validationMode, storedDocument, group }: EditorState): DocumentErrors {
+  if (validationMode === 'off') return {};
+  const total =
+    storedDocument && findTotalChangeError(storedDocument, calculateDraftTotals(draft).totalCents, group);
+  return { total, ...findDraftErrors(draft, validationMode === 'complete') };
 }
 
 export function isEditingDraft({ storedDocument }: EditorSession): boolean {

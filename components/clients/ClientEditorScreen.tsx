@@ -7,6 +7,7 @@ import { PartyFields } from '@/components/party/PartyFields';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
 import { createEmptyParty, extractParty } from '@/domain/party';
@@ -39,6 +40,7 @@ export function ClientEditorScreen({ clientId }: { clientId: string | undefined 
     form.reset({ ...form.getValues(), ...contact }, { keepDefaultValues: true }),
   );
 
+  if (clientId !== undefined && !storedClient) return <MissingRecordScreen />;
   return (
     <FormScreen
       title={storedClient ? messages.editClient : messages.newClient}

@@ -32,6 +32,7 @@ import type { DocumentDetail } from '@/operations/documents/readDocument';
 import { showMenu } from '@/store/dialogStore';
 
 import { DocumentHeadline } from './DocumentHeadline';
+import { PaymentInstructionsNotice } from './PaymentInstructionsNotice';
 import { PaymentProgress } from './PaymentProgress';
 import { PreviewCard } from './PreviewCard';
 
@@ -108,6 +109,7 @@ function DocumentDetailView({ detail }: { detail: DocumentDetail }): ReactElemen
         )}
         <PreviewCard printable={detail} onPress={() => router.navigate(`/preview/${document.id}`)} />
         <ActionTiles actions={tileActions} />
+        <PaymentInstructionsNotice detail={detail} />
         {secondaryActions.length > 0 && <MenuCard options={secondaryActions} />}
         {linkedEntries.length > 0 && (
           <>
@@ -122,7 +124,7 @@ function DocumentDetailView({ detail }: { detail: DocumentDetail }): ReactElemen
       </ScreenBody>
       <PaymentSheet
         sheet={paymentSheet}
-        request={{ document: { ...document, ...payment } }}
+        request={{ document: { ...(findPayableDocument(group) ?? document), ...payment } }}
         onRecorded={showDocumentInPlace}
       />
       <ReminderSheet sheet={reminderSheet} detail={detail} />

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -39,9 +40,16 @@ export function DocumentHeadline({
   return (
     <View>
       <View className="flex-row items-center gap-3">
-        <Text size="header" weight="semibold" className="flex-1 py-2">
-          {client?.name ?? noClient}
-        </Text>
+        <Pressable
+          role="button"
+          disabled={!client}
+          onPress={() => router.navigate(`/client/${document.clientId}`)}
+          className="min-h-12 flex-1 justify-center py-2 active:opacity-60"
+        >
+          <Text size="header" weight="semibold">
+            {client?.name ?? noClient}
+          </Text>
+        </Pressable>
         <Pressable
           role="button"
           aria-label={`${terms.status}, ${statusName}`}

@@ -21,6 +21,7 @@ export function DocumentPreview({
   const documentHtml = useDocumentHtml(printable);
   return (
     <View
+      aria-hidden={!isInteractive}
       className="flex-1 justify-center"
       style={{ backgroundColor: PAPER_COLORS.paper, pointerEvents: isInteractive ? 'auto' : 'none' }}
     >

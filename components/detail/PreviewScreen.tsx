@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { Screen } from '@/components/ui/Screen';
@@ -12,11 +14,14 @@ import { DocumentPreview } from './DocumentPreview';
 export function PreviewScreen({ documentId }: { documentId: string }): ReactElement {
   const messages = useMessages(detailMessages);
   const detail = useDocumentDetail(documentId);
+  const { bottom } = useSafeAreaInsets();
   if (!detail) return <MissingRecordScreen />;
   return (
     <Screen>
       <StackHeader isClosable title={detail.document.number} subtitle={messages.zoomHint} />
-      <DocumentPreview printable={detail} isInteractive />
+      <View className="flex-1" style={{ paddingBottom: bottom }}>
+        <DocumentPreview printable={detail} isInteractive />
+      </View>
     </Screen>
   );
 }

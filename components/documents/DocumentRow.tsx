@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Amount } from '@/components/ui/Amount';
 import { Badge } from '@/components/ui/Badge';
@@ -15,6 +15,8 @@ import { documentListMessages } from '@/i18n/messages/documents';
 import { termMessages } from '@/i18n/messages/terms';
 import { getStatusName } from '@/i18n/statusName';
 import { STATUS_TONES, TYPE_ICONS } from '@/theme/icons';
+
+const MIN_WIDTH_FOR_TYPE_NAME = 375;
 
 export interface DocumentRowOptions {
   /** For a list of one client's documents, where the name would only repeat. */
@@ -38,6 +40,7 @@ export const DocumentRow = memo(function DocumentRow({
     ? entry.description || terms.types[entry.type]
     : (entry.clientName ?? messages.noClient);
   const name = `${terms.types[entry.type]} ${entry.number}`;
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_TYPE_NAME;
   const date = formatDate(entry.issueDate, 'short');
   const amountCents = showsBalance ? entry.balanceCents : entry.totalCents;
 
@@ -57,7 +60,7 @@ export const DocumentRow = memo(function DocumentRow({
           <Amount amountCents={amountCents} currency={entry.currency} />
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Caption className="min-w-24 flex-1">{`${name} · ${date.replaceAll(' ', '\u00A0')}`}</Caption>
+          <Caption className="min-w-24 flex-1">{`${isNarrow ? entry.number : name} · ${date.replaceAll(' ', '\u00A0')}`}</Caption>
           <Badge label={statusName} tone={STATUS_TONES[statusLabel]} />
         </View>
       </View>

@@ -38,9 +38,13 @@ export function ReceivablesBanner(): ReactElement {
           />
         ))}
       </View>
-      <View className="ml-auto max-w-full items-end gap-1">
+      <View className="min-w-20 flex-1 items-end gap-1">
         {overdueText && <Badge label={overdueText} tone="danger" />}
-        {waitingText && <Caption color="onBanner">{waitingText}</Caption>}
+        {waitingText && (
+          <Caption color="onBanner" className="text-right">
+            {waitingText}
+          </Caption>
+        )}
       </View>
     </Pressable>
   );

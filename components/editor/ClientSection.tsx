@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { TextField } from '@/components/ui/TextField';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { createEmptyParty, extractParty, type Client, type Party } from '@/domain/party';
+import { createEmptyParty, extractParty, isAddressEmpty, type Client, type Party } from '@/domain/party';
 import { useDraftField, useEditorState } from '@/hooks/editor/useEditorState';
 import { useContactPicker } from '@/hooks/usePickers';
 import { useQuery } from '@/hooks/useQuery';
@@ -22,8 +22,10 @@ import { editorMessages } from '@/i18n/messages/editor';
 import { termMessages } from '@/i18n/messages/terms';
 import { findMatchingClient, listClientSuggestions } from '@/operations/clients';
 import type { Services } from '@/operations/services';
+import { isEditingDraft } from '@/store/editorStore';
 import { showError } from '@/store/toastStore';
 
+import { ClientDetailsSheet } from './ClientDetailsSheet';
 import { ClientPickerSheet } from './ClientPickerSheet';
 
 export const ClientSection = memo(function ClientSection(): ReactElement {
@@ -38,6 +40,15 @@ export const ClientSection = memo(function ClientSection(): ReactElement {
   const clientSheet = useSheet();
   const [isTyping, setIsTyping] = useState(!client?.name);
   const name = client?.name ?? '';
+  const detailsSheet = useSheet();
+  const matchingClient = useQuery(
+    useCallback((current: Services) => client && findMatchingClient(current, client), [client]),
+  );
+  const printedClient = matchingClient ?? client;
+  // A sent document prints its snapshot, which new details would not reach.
+  const isDraft = useEditorState(isEditingDraft);
+  const canAddDetails =
+    isDraft && name !== '' && printedClient?.taxId === '' && isAddressEmpty(printedClient.address);
 
   function chooseClient(chosenClient: Party & { id: string }): void {
     setClient({ ...extractParty(chosenClient), id: chosenClient.id });
@@ -49,14 +60,7 @@ export const ClientSection = memo(function ClientSection(): ReactElement {
     setIsTyping(true);
   }
 
-  function chooseMatchingClient(): void {
-    const matchingClient = client && findMatchingClient(services, client);
-    if (matchingClient) chooseClient(matchingClient);
-  }
-
-  const pickContact = useContactPicker((contact) =>
-    chooseClient(findMatchingClient(services, contact) ?? { ...contact, id: services.createId() }),
-  );
+  const pickContact = useContactPicker((contact) => chooseClient({ ...contact, id: services.createId() }));
 
   const pickerButtons = (
     <>
@@ -94,6 +98,7 @@ export const ClientSection = memo(function ClientSection(): ReactElement {
             placeholder={messages.clientPlaceholder}
             value={name}
             errorCode={errorCode}
+            hint={matchingClient ? messages.savedClientHint : undefined}
             autoCapitalize="words"
             autoCorrect={false}
             returnKeyType="done"
@@ -101,11 +106,17 @@ export const ClientSection = memo(function ClientSection(): ReactElement {
             onChangeText={(text) =>
               setClient({ ...createEmptyParty(country), id: client?.id ?? services.createId(), name: text })
             }
-            onSubmitEditing={chooseMatchingClient}
+            onSubmitEditing={() => matchingClient && chooseClient(matchingClient)}
           />
           <ClientSuggestions searchText={name} onSelect={chooseClient} />
         </>
       )}
+      {canAddDetails && (
+        <ChipRow>
+          <Chip icon="add" label={messages.addClientDetails} onPress={detailsSheet.open} />
+        </ChipRow>
+      )}
+      {client && <ClientDetailsSheet sheet={detailsSheet} client={client} onChange={chooseClient} />}
       <ClientPickerSheet sheet={clientSheet} onSelect={chooseClient} />
     </>
   );

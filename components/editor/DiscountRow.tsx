@@ -56,7 +56,7 @@ export function DiscountRow({ totals: { subtotalCents, discountCents } }: { tota
       />
       {isExpanded && (
         <View className="px-3.5 pb-3.5">
-          <FieldRow>
+          <FieldRow valueLength="long">
             <SelectField
               label={messages.discountType}
               options={listOptions(DISCOUNT_TYPES, messages.discountTypes)}

@@ -98,6 +98,11 @@ function EditorForm({ isFromDetail }: { isFromDetail: boolean }): ReactElement {
 }
 
 function DraftPaymentMethodField(): ReactElement | null {
+  const [currency] = useDraftField('currency');
   const [paymentMethod, setPaymentMethod] = useDraftField('paymentMethod');
-  return paymentMethod && <PaymentMethodField value={paymentMethod} onChange={setPaymentMethod} />;
+  return (
+    paymentMethod && (
+      <PaymentMethodField currency={currency} value={paymentMethod} onChange={setPaymentMethod} />
+    )
+  );
 }

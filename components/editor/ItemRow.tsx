@@ -43,7 +43,7 @@ export const ItemRow = memo(function ItemRow({
   onMove,
 }: ItemRowProps): ReactElement {
   const messages = useMessages(editorMessages);
-  const { formatMoney, formatQuantity, formatTaxRate } = useFormatter();
+  const { formatMoney, formatQuantity, formatPercent } = useFormatter();
   const [dragOffset, setDragOffset] = useState<number | null>(null);
 
   const dragGesture = useMemo(() => {
@@ -64,12 +64,15 @@ export const ItemRow = memo(function ItemRow({
   }, [index, rowHeight, onDrag, onMove]);
 
   const priceText = `${formatQuantity(item.quantityThousandths, item.unit)} × ${formatMoney(item.unitPriceCents, currency)}`;
-  const caption = item.taxRate ? `${priceText} · ${formatTaxRate(item.taxRate)}` : priceText;
+  const caption = item.taxRate
+    ? `${priceText} · ${formatPercent(item.taxRate.percentThousandths)}`
+    : priceText;
   const translateY = dragOffset ?? displacement;
   const lineTotalCents = calculateLineTotal(item);
 
   return (
     <View
+      collapsable={false}
       className="flex-row border-b border-border bg-surface"
       style={[
         translateY !== 0 && { transform: [{ translateY }] },

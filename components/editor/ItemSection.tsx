@@ -1,4 +1,4 @@
-import { memo, useCallback, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -25,6 +25,11 @@ export const ItemSection = memo(function ItemSection(): ReactElement {
   const itemSheet = useSheet();
   const { open: openSheet } = itemSheet;
 
+  // Recovered work may have ended in the middle of an item.
+  useEffect(() => {
+    if (hasUnfinishedItem(store.getState().draft)) openSheet();
+  }, [store, openSheet]);
+
   const editItem = useCallback(
     (item: EditorItem) => {
       const { draft, updateDraft } = store.getState();
@@ -44,7 +49,14 @@ export const ItemSection = memo(function ItemSection(): ReactElement {
       <Card>
         <View>
           <SortableItemList onEdit={editItem} />
-          <AddItemRow isSheetOpen={itemSheet.isOpen} onPress={addItem} />
+          <ListRow
+            title={messages.addItem}
+            titleColor="link"
+            isTitleBold
+            leading={<Icon name="add-circle" color="link" />}
+            trailing={null}
+            onPress={addItem}
+          />
         </View>
       </Card>
       <FieldError errorCode={errorCode} />
@@ -52,23 +64,3 @@ export const ItemSection = memo(function ItemSection(): ReactElement {
     </>
   );
 });
-
-/** Names an item that was typed but not confirmed; a press continues it. */
-function AddItemRow({ isSheetOpen, onPress }: { isSheetOpen: boolean; onPress: () => void }): ReactElement {
-  const messages = useMessages(editorMessages);
-  const unfinishedText = useEditorState(({ draft }) =>
-    !isSheetOpen && hasUnfinishedItem(draft) ? draft.itemForm.description : undefined,
-  );
-  return (
-    <ListRow
-      title={messages.addItem}
-      subtitle={unfinishedText && messages.unfinishedItem(unfinishedText)}
-      maxLineCount={1}
-      titleColor="link"
-      isTitleBold
-      leading={<Icon name="add-circle" color="link" />}
-      trailing={null}
-      onPress={onPress}
-    />
-  );
-}

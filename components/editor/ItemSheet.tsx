@@ -5,9 +5,11 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useMessages } from '@/context/locale';
-import { isItemFormBlank, parseItemForm } from '@/domain/itemForm';
+import { hasUnfinishedItem } from '@/domain/editorDraft';
+import { CLOSED_ITEM_FORM, isItemFormBlank, parseItemForm } from '@/domain/itemForm';
 import { useDraftField, useEditorState, useEditorStore } from '@/hooks/editor/useEditorState';
 import { useNewItemStarter } from '@/hooks/editor/useItemForm';
+import { askToDiscard } from '@/hooks/useLeaveGuard';
 import type { SheetController } from '@/hooks/useSheet';
 import { commonMessages } from '@/i18n/messages/common';
 import { editorMessages } from '@/i18n/messages/editor';
@@ -24,7 +26,8 @@ export function ItemSheet({ sheet }: { sheet: SheetController }): ReactElement {
   const itemIndex = items.findIndex(({ key }) => key === formKey);
   const [showsErrors, setShowsErrors] = useState(false);
   const startNewItem = useNewItemStarter();
-  const { saveItem, moveItem, removeItem } = store.getState();
+  const { saveItem, moveItem, removeItem, updateDraft } = store.getState();
+  const clearForm = (): void => updateDraft({ itemForm: CLOSED_ITEM_FORM });
 
   /** Moves the form's item into the document. Returns false, and shows the errors, when it is invalid. */
   function commitForm(): boolean {
@@ -37,7 +40,17 @@ export function ItemSheet({ sheet }: { sheet: SheetController }): ReactElement {
 
   function closeSheet(): void {
     setShowsErrors(false);
-    sheet.close();
+    sheet.close(clearForm);
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    if (await askToDiscard(common)) clearForm();
+    else sheet.open();
+  }
+
+  function cancelItem(): void {
+    setShowsErrors(false);
+    sheet.close(hasUnfinishedItem(store.getState().draft) ? () => void confirmDiscard() : clearForm);
   }
 
   function finishItem(): void {
@@ -93,7 +106,7 @@ export function ItemSheet({ sheet }: { sheet: SheetController }): ReactElement {
       kind="form"
       title={isNewItem ? messages.addItem : messages.editItem}
       footer={footer}
-      onCancel={closeSheet}
+      onCancel={cancelItem}
     >
       <ItemFields key={formKey} showsErrors={showsErrors} onSubmit={finishItem} />
     </Sheet>

@@ -46,8 +46,11 @@ export function OpenInvoiceOffers({
   function openPaymentSheet(invoice: DocumentListEntry): void {
     const { draft } = store.getState();
     const enteredCents = draft.currency === invoice.currency ? calculateDraftTotals(draft).totalCents : 0;
+    const notes = `${draft.simpleDescription}\n${draft.notes}`.trim();
     setRequest({
       document: invoice,
+      extras: { ...(notes !== '' && { notes }), ...(draft.photos.length > 0 && { photos: draft.photos }) },
+      needsNewSignature: draft.newSignaturePath !== null,
       amountCents: enteredCents || undefined,
       paidDate: draft.paidDate,
       paymentMethod: draft.paymentMethod,

@@ -39,6 +39,8 @@ export const OptionalSections = memo(function OptionalSections(): ReactElement {
 
   return (
     <>
+      {areNotesShown && <NotesField />}
+      <JobDetailsFields />
       <Card>
         <SignatureRow />
         {!areNotesShown && (
@@ -67,8 +69,6 @@ export const OptionalSections = memo(function OptionalSections(): ReactElement {
         />
       </Card>
       <PhotoFields />
-      {areNotesShown && <NotesField />}
-      <JobDetailsFields />
     </>
   );
 });

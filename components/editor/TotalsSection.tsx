@@ -2,17 +2,20 @@ import { memo, type ReactElement } from 'react';
 
 import { AmountRow } from '@/components/ui/AmountRow';
 import { Card } from '@/components/ui/Card';
+import { OptionRow } from '@/components/ui/OptionRow';
 import { useFormatter, useMessages } from '@/context/locale';
 import { useDraftField, useEditorState } from '@/hooks/editor/useEditorState';
+import { pricingMessages } from '@/i18n/messages/pricing';
 import { termMessages } from '@/i18n/messages/terms';
 
 import { DiscountRow } from './DiscountRow';
 
 export const TotalsSection = memo(function TotalsSection(): ReactElement {
   const terms = useMessages(termMessages);
+  const messages = useMessages(pricingMessages);
   const { formatTaxRate } = useFormatter();
   const [currency] = useDraftField('currency');
-  const [pricesIncludeTax] = useDraftField('pricesIncludeTax');
+  const [pricesIncludeTax, setPricesIncludeTax] = useDraftField('pricesIncludeTax');
   const totals = useEditorState((state) => state.totals);
 
   return (
@@ -30,6 +33,14 @@ export const TotalsSection = memo(function TotalsSection(): ReactElement {
           />
         );
       })}
+      {totals.taxLines.length > 0 && (
+        <OptionRow
+          role="checkbox"
+          title={messages.pricesIncludeTax}
+          isChecked={pricesIncludeTax}
+          onPress={() => setPricesIncludeTax(!pricesIncludeTax)}
+        />
+      )}
     </Card>
   );
 });

@@ -34,7 +34,7 @@ export function PartyFields({ nameLabel, isOwnDetails = false }: PartyFieldsProp
         autoCorrect={false}
         autoComplete={isOwnDetails ? 'organization' : 'off'}
       />
-      <FieldRow weights={[8, 9]}>
+      <FieldRow valueLength="long" weights={[8, 9]}>
         <FormField
           name="phone"
           label={messages.phone}

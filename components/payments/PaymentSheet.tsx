@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { FormField } from '@/components/ui/FormField';
+import { Hint } from '@/components/ui/Hint';
 import { listOptions } from '@/components/ui/options';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
@@ -30,13 +31,16 @@ import { useToday } from '@/hooks/useToday';
 import { editorMessages } from '@/i18n/messages/editor';
 import { paymentMessages } from '@/i18n/messages/payment';
 import { termMessages } from '@/i18n/messages/terms';
-import { recordPayment } from '@/operations/documents/recordPayment';
+import { recordPayment, type ReceiptExtras } from '@/operations/documents/recordPayment';
 import { showSuccess } from '@/store/toastStore';
 
 import { PaymentMethodField } from './PaymentMethodField';
 
 export interface PaymentFormRequest {
   document: PayableDocument;
+  extras?: ReceiptExtras;
+  /** Set when the user had signed the editor's receipt, which this one replaces. */
+  needsNewSignature?: boolean;
   // These replace the defaults: the balance, today and the last method.
   amountCents?: number;
   paidDate?: string | null;
@@ -98,7 +102,7 @@ function PaymentForm({
   const amountCents = parsePaymentAmount({ unit, amount, percent }, document, decimalSeparator).value;
 
   const submitForm = useFormSubmit(form, (payment) => {
-    onRecorded(recordPayment(services, document.id, payment));
+    onRecorded(recordPayment(services, document.id, payment, request.extras));
     showSuccess(messages.receiptIssued);
   });
 
@@ -121,7 +125,7 @@ function PaymentForm({
           returnKeyType="done"
         />
       )}
-      <FieldRow weights={[4, 5]}>
+      <FieldRow valueLength="long" weights={[4, 5]}>
         <DateField
           label={terms.paidDate}
           value={paidDate}
@@ -129,6 +133,7 @@ function PaymentForm({
           onChange={(date) => form.setValue('paidDate', date, { shouldValidate: true })}
         />
         <PaymentMethodField
+          currency={currency}
           value={paymentMethod}
           onChange={(method) => form.setValue('paymentMethod', method)}
         />
@@ -141,6 +146,7 @@ function PaymentForm({
           currency={currency}
         />
       </Card>
+      {request.needsNewSignature && <Hint text={messages.signAgainHint} />}
       <Button icon="receipt-outline" label={messages.issueReceipt} onPress={submitForm} />
     </FormProvider>
   );

@@ -1,4 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -14,6 +16,7 @@ import { useQuery } from '@/hooks/useQuery';
 import type { SheetController } from '@/hooks/useSheet';
 import { useToday } from '@/hooks/useToday';
 import { useUrlOpener } from '@/hooks/useUrlOpener';
+import { commonMessages } from '@/i18n/messages/common';
 import { reminderMessages } from '@/i18n/messages/reminder';
 import type { Services } from '@/operations/services';
 import { renderReminderText } from '@/templates/reminderText';
@@ -27,6 +30,8 @@ export function ReminderSheet({
 }): ReactElement {
   const { shareSheet } = useServices();
   const messages = useMessages(reminderMessages);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const common = useMessages(commonMessages);
   const openUrl = useUrlOpener();
   const reportError = useErrorReporter();
   const { subject, body: generatedBody } = renderReminderText(detail, useToday());
@@ -70,7 +75,12 @@ export function ReminderSheet({
     </>
   );
   return (
-    <Sheet sheet={sheet} title={messages.title} kind="form" footer={footer}>
+    <Sheet
+      sheet={sheet}
+      title={messages.title}
+      kind="form"
+      footer={isKeyboardVisible ? <Button label={common.done} onPress={Keyboard.dismiss} /> : footer}
+    >
       <TextField
         multiline
         limit="notes"

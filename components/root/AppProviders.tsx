@@ -44,6 +44,10 @@ export function AppProviders({
     if (isReady) device.hideSplashScreen();
   }, [isReady, device]);
 
+  useEffect(() => {
+    if (fontError) logError(fontError);
+  }, [fontError, logError]);
+
   if (!isReady) return null;
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>

@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldError } from '@/components/ui/FieldError';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenBody } from '@/components/ui/ScreenBody';
 import { useMessages } from '@/context/locale';
 import type { ErrorCode } from '@/domain/errors';
 import { commonMessages } from '@/i18n/messages/common';
 import { failureMessages } from '@/i18n/messages/failures';
 import type { PlatformServices } from '@/operations/services';
+
+import { FailureScreen } from './FailureScreen';
 
 interface DatabaseFailureScreenProps {
   services: PlatformServices;
@@ -31,8 +29,13 @@ export function DatabaseFailureScreen({ services, onRetry }: DatabaseFailureScre
     });
   }
 
-  const footer = (
-    <>
+  return (
+    <FailureScreen
+      icon="server-outline"
+      tone="danger"
+      title={messages.databaseTitle}
+      hint={messages.databaseHint}
+    >
       <FieldError errorCode={errorCode} />
       <Button
         label={messages.shareDatabase}
@@ -41,20 +44,6 @@ export function DatabaseFailureScreen({ services, onRetry }: DatabaseFailureScre
         onPress={shareDatabaseFile}
       />
       <Button label={common.retry} onPress={onRetry} />
-    </>
-  );
-  return (
-    <Screen>
-      <ScreenBody footer={footer}>
-        <View className="pt-24">
-          <EmptyState
-            icon="server-outline"
-            tone="danger"
-            title={messages.databaseTitle}
-            hint={messages.databaseHint}
-          />
-        </View>
-      </ScreenBody>
-    </Screen>
+    </FailureScreen>
   );
 }

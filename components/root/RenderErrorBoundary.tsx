@@ -1,12 +1,10 @@
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenBody } from '@/components/ui/ScreenBody';
 import { useMessages } from '@/context/locale';
 import { failureMessages } from '@/i18n/messages/failures';
+
+import { FailureScreen } from './FailureScreen';
 
 interface RenderErrorBoundaryProps extends PropsWithChildren {
   onError: (error: unknown) => void;
@@ -35,17 +33,13 @@ export class RenderErrorBoundary extends Component<RenderErrorBoundaryProps, { h
 function RenderErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   const messages = useMessages(failureMessages);
   return (
-    <Screen>
-      <ScreenBody footer={<Button label={messages.reopenApp} onPress={onRetry} />}>
-        <View className="pt-24">
-          <EmptyState
-            icon="bandage-outline"
-            tone="warning"
-            title={messages.renderTitle}
-            hint={messages.renderHint}
-          />
-        </View>
-      </ScreenBody>
-    </Screen>
+    <FailureScreen
+      icon="bandage-outline"
+      tone="warning"
+      title={messages.renderTitle}
+      hint={messages.renderHint}
+    >
+      <Button label={messages.reopenApp} onPress={onRetry} />
+    </FailureScreen>
   );
 }

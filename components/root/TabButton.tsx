@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring, withTiming } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/Icon';
@@ -25,7 +25,8 @@ export function TabButton({ label, icon, isSelected, onPress }: TabButtonProps):
 
   return (
     <Pressable
-      role="tab"
+      // VoiceOver has no trait for a tab.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={label}
       aria-selected={isSelected}
       onPress={() => onPress()}

@@ -47,7 +47,7 @@ export function DocumentStyleScreen(): ReactElement {
                   aria-label={messages.accentNames[name]}
                   aria-checked={isChecked}
                   onPress={() => changeStyle({ accentColor: color })}
-                  className="h-[52px] w-1/5 items-center justify-center active:opacity-60"
+                  className="h-[52px] w-[19.9%] items-center justify-center active:opacity-60"
                 >
                   <View
                     className="size-10 items-center justify-center rounded-full border-2 border-border"

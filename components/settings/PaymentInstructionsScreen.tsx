@@ -1,11 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { Card } from '@/components/ui/Card';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { FormField } from '@/components/ui/FormField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Hint } from '@/components/ui/Hint';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
 import { listOptions } from '@/components/ui/options';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SelectField } from '@/components/ui/SelectField';
@@ -15,6 +18,7 @@ import { formatIban } from '@/domain/bankTransfer';
 import { paymentInstructionsFormSchema } from '@/domain/paymentInstructionsForm';
 import { PIX_KEY_TYPES } from '@/domain/settings';
 import { useProfile, useSettings } from '@/hooks/useStoredData';
+import { commonMessages } from '@/i18n/messages/common';
 import { partyMessages } from '@/i18n/messages/party';
 import { paymentMessages } from '@/i18n/messages/payment';
 import { termMessages } from '@/i18n/messages/terms';
@@ -35,6 +39,8 @@ export function PaymentInstructionsScreen(): ReactElement {
   const cityLabel = useMessages(partyMessages).addressParts.city;
   const { paymentInstructions } = useSettings();
   const { address, currency } = useProfile();
+  const common = useMessages(commonMessages);
+  const [usesPix, setUsesPix] = useState(currency === 'BRL' || paymentInstructions.pixKey !== '');
   const form = useForm({
     resolver: zodResolver(paymentInstructionsFormSchema),
     defaultValues: {
@@ -79,7 +85,7 @@ export function PaymentInstructionsScreen(): ReactElement {
       onSave={(values) => updateSettings(services, { paymentInstructions: values })}
     >
       <Hint text={messages.settingsHint} />
-      {currency === 'BRL' && pixFields}
+      {usesPix && pixFields}
       <SectionTitle title={terms.paymentMethods.transfer} />
       <FormField
         name="iban"
@@ -96,7 +102,16 @@ export function PaymentInstructionsScreen(): ReactElement {
         label={messages.freeText}
         placeholder={messages.freeTextPlaceholder}
       />
-      {currency !== 'BRL' && pixFields}
+      {!usesPix && (
+        <Card>
+          <ListRow
+            title="Pix"
+            leading={<Icon name="qr-code-outline" />}
+            actionLabel={common.add}
+            onPress={() => setUsesPix(true)}
+          />
+        </Card>
+      )}
     </FormScreen>
   );
 }

@@ -44,7 +44,8 @@ export function SignatureCanvas({ store, inkRef, signerName }: SignatureCanvasPr
         role="img"
         aria-label={messages.padLabel}
         collapsable={false}
-        className="h-[340px] min-h-32 shrink justify-end overflow-hidden"
+        // The margin keeps a stroke from starting in the area of Android's back gesture.
+        className="mx-6 rounded-card h-[340px] min-h-32 shrink justify-end overflow-hidden"
         style={{ backgroundColor: PAPER_COLORS.paper }}
         onLayout={(event) => setSize(event.nativeEvent.layout)}
       >

@@ -74,7 +74,7 @@ export function SignaturePad({
       <View className="gap-3 px-4 pt-1">{children}</View>
       <View className="flex-1 justify-center gap-3 py-3" onTouchStart={Keyboard.dismiss}>
         <SignatureCanvas store={store} inkRef={inkRef} signerName={signerName} />
-        <View className="px-4">
+        <View className="px-6">
           <ButtonRow>
             <Button
               isWide

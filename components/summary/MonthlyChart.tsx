@@ -31,8 +31,11 @@ export function MonthlyChart({
   const { formatDate, formatMoney } = useFormatter();
   const [width, onLayout] = useLayoutWidth();
   const [selectedMonth, setSelectedMonth] = useState<string>();
-  const selectedSums = months.find(({ month }) => month === selectedMonth);
-  const hasData = months.some(({ invoicedCents, receivedCents }) => invoicedCents + receivedCents > 0);
+  const monthsWithData = months.filter(
+    ({ invoicedCents, receivedCents }) => invoicedCents + receivedCents > 0,
+  );
+  const hasData = monthsWithData.length > 0;
+  const selectedSums = months.find(({ month }) => month === selectedMonth) ?? monthsWithData.at(-1);
 
   const series = [
     { yKey: 'invoicedCents', label: terms.figures.invoiced, color: palette.accent },
@@ -41,7 +44,7 @@ export function MonthlyChart({
 
   function describeMonth(sums: MonthlySums): string {
     const amounts = series.map(({ yKey, label }) => `${label} ${formatMoney(sums[yKey], currency)}`);
-    return `${capitalizeText(formatDate(sums.month, 'month'))}: ${amounts.join(' · ')}`;
+    return `${capitalizeText(formatDate(sums.month, 'shortMonth'))}: ${amounts.join(' · ')}`;
   }
 
   function formatMonthLabel(month: string): string {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import { usePalette } from '@/context/theme';
+import { openDoubleTapWindow } from '@/store/doubleTapStore';
 import type { IconName } from '@/theme/icons';
 
 import { Icon } from './Icon';
@@ -42,7 +43,10 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={() => {
+        openDoubleTapWindow();
+        onPress();
+      }}
       className={`min-h-[52px] max-w-full flex-row items-center justify-center gap-2 rounded-button px-4 py-2 active:opacity-70 ${className} ${isWide ? 'shrink grow' : ''} ${isDisabled ? 'opacity-40' : ''}`}
     >
       {isBusy ? (

@@ -15,7 +15,7 @@ import type { ErrorCode } from '@/domain/errors';
 
 import { FieldError } from './FieldError';
 
-const MIN_ROW_WIDTH_POINTS = 280;
+const MIN_SCREEN_WIDTH_POINTS = { short: 280, long: 375 };
 
 type ErrorsByLabel = Record<string, ErrorCode | undefined>;
 
@@ -24,13 +24,15 @@ const RowErrorsContext = createContext<Dispatch<SetStateAction<ErrorsByLabel>> |
 interface FieldRowProps extends PropsWithChildren {
   /** The relative width of each child; equal by default. */
   weights?: number[];
+  /** Long values also stack on a narrow phone. */
+  valueLength?: 'short' | 'long';
 }
 
 /** Puts fields side by side, with their errors below at full width. Large text stacks them. */
-export function FieldRow({ weights, children }: FieldRowProps): ReactElement {
+export function FieldRow({ weights, valueLength = 'short', children }: FieldRowProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const [errors, setErrors] = useState<ErrorsByLabel>({});
-  const isStacked = width / fontScale < MIN_ROW_WIDTH_POINTS;
+  const isStacked = width / fontScale < MIN_SCREEN_WIDTH_POINTS[valueLength];
   return (
     <View className="gap-1.5">
       <View className={`gap-3 ${isStacked ? '' : 'flex-row'}`}>

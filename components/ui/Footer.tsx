@@ -4,14 +4,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHADOWS } from '@/theme/colors';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
+
 export function Footer({ children }: PropsWithChildren): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + 12;
   return (
     <View
-      className="gap-2 rounded-t-sheet bg-surface px-4 pt-3"
+      className="rounded-t-sheet bg-surface px-4 pt-3"
       style={{ paddingBottom, boxShadow: SHADOWS.footer }}
     >
-      {children}
+      <DoubleTapGuard>{children}</DoubleTapGuard>
     </View>
   );
 }

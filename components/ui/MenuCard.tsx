@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { MenuOption } from '@/store/dialogStore';
+import { openDoubleTapWindow } from '@/store/doubleTapStore';
 
 import { Card } from './Card';
 import { IconTile } from './IconTile';
@@ -17,7 +18,10 @@ export function MenuCard({ options }: { options: MenuOption[] }): ReactElement {
           isTitleBold={hint !== undefined}
           titleColor={tone === 'danger' ? 'danger' : 'text'}
           leading={<IconTile icon={icon} tone={tone ?? 'neutral'} size={hint ? 42 : 34} />}
-          onPress={onPress}
+          onPress={() => {
+            openDoubleTapWindow();
+            onPress();
+          }}
         />
       ))}
     </Card>

@@ -1,4 +1,4 @@
-import { useEffect, useId, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
@@ -7,11 +7,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMessages } from '@/context/locale';
+import { CanFocusContext } from '@/context/sheetPresentation';
 import { usePalette } from '@/context/theme';
+import { usePresentationRetry } from '@/hooks/usePresentationRetry';
 import type { SheetController } from '@/hooks/useSheet';
 import { commonMessages } from '@/i18n/messages/common';
 import { setSheetVisible } from '@/store/dialogStore';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
@@ -43,15 +46,22 @@ export function Sheet({
   const sheetId = useId();
   const palette = usePalette();
   const duration = useReducedMotion() ? NO_ANIMATION_MS : ANIMATION_MS;
+  const { attemptKey, confirmShown, resetShown } = usePresentationRetry(sheet.isOpen);
+  const [hasEntered, setHasEntered] = useState(false);
   useEffect(() => () => setSheetVisible(sheetId, false), [sheetId]);
 
   function handleHidden(): void {
     setSheetVisible(sheetId, false);
+    setHasEntered(false);
+    resetShown();
     sheet.handleClosed();
   }
 
   return (
     <Modal
+      key={attemptKey}
+      onShow={confirmShown}
+      onModalShow={() => setHasEntered(true)}
       isVisible={sheet.isOpen}
       style={{ margin: 0 }}
       useNativeDriver
@@ -66,11 +76,16 @@ export function Sheet({
       // `onModalHide` does not wait for the dismissal on iOS.
       {...(Platform.OS === 'ios' ? { onDismiss: handleHidden } : { onModalHide: handleHidden })}
     >
-      <GestureHandlerRootView style={{ flex: 1, pointerEvents: sheet.isOpen ? 'auto' : 'none' }}>
+      <GestureHandlerRootView style={{ flex: 1 }}>
         <ThemeScope>
-          <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+          {/* It fills the modal, so its offset is 0. `automaticOffset` would measure it during the slide-in. */}
+          <KeyboardAvoidingView
+            behavior="padding"
+            collapsable={false}
+            style={{ flex: 1, pointerEvents: sheet.isOpen ? 'auto' : 'none' }}
+          >
             <SheetPanel title={title} footer={footer} kind={kind} onCancel={() => onCancel()}>
-              {children}
+              <CanFocusContext value={hasEntered}>{children}</CanFocusContext>
             </SheetPanel>
           </KeyboardAvoidingView>
           <ToastView sheetId={sheetId} />
@@ -100,7 +115,7 @@ function SheetPanel({
         style={{ flexGrow: isList ? 0 : 1, minHeight: insets.top + 16 }}
       />
       <View
-        aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={onCancel}
         className={`w-full max-w-column self-center rounded-t-sheet bg-background ${isList ? 'flex-1' : 'shrink'}`}
         style={{ paddingBottom: isKeyboardVisible ? 0 : insets.bottom }}
@@ -118,7 +133,11 @@ function SheetPanel({
             <View className="gap-3 px-4 pb-4">{children}</View>
           </ScrollView>
         )}
-        {footer && <View className="gap-2 px-4 pb-3">{footer}</View>}
+        {footer && (
+          <View className="px-4 pb-3">
+            <DoubleTapGuard>{footer}</DoubleTapGuard>
+          </View>
+        )}
       </View>
     </>
   );

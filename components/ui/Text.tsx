@@ -25,11 +25,14 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const palette = usePalette();
+  const { lineHeight, ...fontMetrics } = TEXT_SIZES[size];
+  // With a fixed line height, iOS may shrink text that adjusts to fit down to 4 points.
+  const metrics = props.adjustsFontSizeToFit ? fontMetrics : TEXT_SIZES[size];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[TEXT_SIZES[size], { fontFamily: FONT_FAMILIES[weight], color: palette[color] }, style]}
+      style={[metrics, { fontFamily: FONT_FAMILIES[weight], color: palette[color] }, style]}
     />
   );
 }

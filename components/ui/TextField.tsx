@@ -1,11 +1,23 @@
-import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
+import { useMessages } from '@/context/locale';
+import { CanFocusContext } from '@/context/sheetPresentation';
 import { usePalette } from '@/context/theme';
 import type { ErrorCode } from '@/domain/errors';
 import { findLengthError, type TextLimit } from '@/domain/fieldSchemas';
 import { removeInvisibleCharacters } from '@/domain/invisibleCharacters';
+import { commonMessages } from '@/i18n/messages/common';
 
 import { Caption } from './Caption';
 import { FieldBox } from './FieldBox';
@@ -35,9 +47,18 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
+  const messages = useMessages(commonMessages);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
+
+  const canFocus = useContext(CanFocusContext);
+  // Only the first value counts, as with the native prop.
+  const [hasAutoFocus] = useState(inputProps.autoFocus === true);
+  const shouldFocus = hasAutoFocus && canFocus;
+  useEffect(() => {
+    if (shouldFocus) inputRef.current?.focus();
+  }, [shouldFocus]);
 
   const shownErrorCode = findLengthError(inputProps.value, limit) ?? errorCode;
   const movesFocusOnReturn = !inputProps.multiline && inputProps.returnKeyType === undefined;
@@ -57,6 +78,9 @@ export function TextField({
             {...getInputAppearance(palette)}
             {...(movesFocusOnReturn && NEXT_FIELD_PROPS)}
             {...inputProps}
+            autoFocus={shouldFocus}
+            // iOS number pads have no return key, and label its substitute in English.
+            inputAccessoryViewButtonLabel={movesFocusOnReturn ? messages.next : messages.done}
             onChangeText={(text) => inputProps.onChangeText(removeInvisibleCharacters(text))}
             onFocus={() => setIsFocused(true)}
             onBlur={(event) => {

@@ -1,4 +1,4 @@
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 
 import type { Palette } from '@/theme/colors';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_SIZES } from '@/theme/typography';
@@ -8,7 +8,8 @@ export function getInputAppearance(palette: Palette): TextInputProps {
   return {
     maxFontSizeMultiplier: MAX_FONT_SCALE,
     placeholderTextColor: palette.textMuted,
-    cursorColor: palette.primary,
+    // Android would paint the selection in this color without transparency.
+    ...(Platform.OS === 'ios' ? { selectionColor: palette.primary } : { cursorColor: palette.primary }),
     // A `lineHeight` would shift the text of a single-line input on iOS.
     style: {
       fontSize,

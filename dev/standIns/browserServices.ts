@@ -54,7 +54,7 @@ export async function createBrowserServices(databaseUrl: string | null): Promise
     device: browserDevice,
     getCurrentTime: () => new Date(),
     createId: () => window.crypto.randomUUID(),
-    logError: (error) => console.warn(error),
+    logError: (error) => console.error(error),
   };
 }
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { useFormatter, useMessages } from '@/context/locale';
 import { getAvailableActions, type DocumentAction } from '@/domain/documentActions';
+import { findUncancelledInvoice } from '@/domain/documentGroup';
 import { buildPaymentRequest } from '@/domain/paymentRequest';
 import { commonMessages } from '@/i18n/messages/common';
 import { detailMessages } from '@/i18n/messages/detail';
@@ -13,7 +14,7 @@ import type { DocumentDetail } from '@/operations/documents/readDocument';
 import type { MenuOption } from '@/store/dialogStore';
 import { TYPE_ICONS } from '@/theme/icons';
 
-import { openSignaturePad } from '../navigation';
+import { openDocument, openSignaturePad } from '../navigation';
 import { useAction } from '../useAction';
 import { useLeaveDraftCheck } from '../useBusinessNamePrompt';
 
@@ -21,7 +22,8 @@ import { useDocumentDeletion } from './useDocumentDeletion';
 import { useLifecycleActions } from './useLifecycleActions';
 import { useStatusMenu } from './useStatusMenu';
 
-type DetailActionName = DocumentAction | 'duplicate' | 'showPaymentCode' | 'changeStatus' | 'delete';
+type DetailActionName =
+  DocumentAction | 'duplicate' | 'openInvoice' | 'showPaymentCode' | 'changeStatus' | 'delete';
 
 interface SheetOpeners {
   openPaymentSheet: () => void;
@@ -42,7 +44,7 @@ export function useDetailActions(
   const reminderLabel = useMessages(reminderMessages).title;
   const { formatDate } = useFormatter();
 
-  const lifecycle = useLifecycleActions(document);
+  const lifecycle = useLifecycleActions(detail, openPaymentSheet);
   const deletion = useDocumentDeletion(detail);
   const checkCanLeaveDraft = useLeaveDraftCheck(document);
   const startPayment = useAction(async () => {
@@ -51,6 +53,7 @@ export function useDetailActions(
   const openStatusMenu = useStatusMenu(detail, startPayment.run);
 
   const available = getAvailableActions(document, group);
+  const invoice = findUncancelledInvoice(group);
   const hasPaymentCode = Boolean(buildPaymentRequest(detail)?.code);
   const { clientApproval } = document;
   const approvalHint = clientApproval
@@ -90,6 +93,11 @@ export function useDetailActions(
       hint: messages.paymentHint,
       onPress: startPayment.run,
     },
+    openInvoice: invoice !== undefined && {
+      ...TYPE_ICONS.invoice,
+      label: messages.openDocument(invoice.number),
+      onPress: () => openDocument(invoice.id),
+    },
     remind: available.remind && {
       label: reminderLabel,
       hint: messages.reminderHint,
@@ -108,6 +116,11 @@ export function useDetailActions(
       icon: 'flag-outline',
       onPress: openStatusMenu,
     },
-    delete: { label: common.delete, icon: 'trash-outline', tone: 'danger', onPress: deletion.run },
+    delete: {
+      label: common.delete,
+      icon: 'trash-outline',
+      tone: 'danger',
+      onPress: () => deletion.run(document),
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { useFormatter, useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
+import type { DocumentRecord } from '@/domain/document';
 import { calculatePaymentState, findPayableDocument } from '@/domain/documentGroup';
 import { commonMessages } from '@/i18n/messages/common';
 import { detailMessages } from '@/i18n/messages/detail';
@@ -10,22 +11,21 @@ import { showSuccess } from '@/store/toastStore';
 
 import { useAction, type Action } from '../useAction';
 
+type DeletionTarget = Pick<DocumentRecord, 'id' | 'number' | 'currency' | 'reissueOf'>;
+
 /** Asks first, and names what the delete does to the linked documents. */
-export function useDocumentDeletion({ document, group, payment }: DocumentDetail): Action {
+export function useDocumentDeletion({ group, payment }: DocumentDetail): Action<[document: DeletionTarget]> {
   const services = useServices();
   const common = useMessages(commonMessages);
   const messages = useMessages(detailMessages);
   const { formatMoney } = useFormatter();
 
-  function describeEffects(): string {
+  function describeEffects(document: DeletionTarget): string {
     const otherMembers = group.filter(({ id }) => id !== document.id);
-    const payableDocument = document.type === 'receipt' ? findPayableDocument(otherMembers) : undefined;
+    const payableDocument = findPayableDocument(otherMembers);
     const balanceRiseCents = calculatePaymentState(otherMembers).balanceCents - payment.balanceCents;
     const original = otherMembers.find(({ id }) => id === document.reissueOf);
     const sentences = [
-      messages.deleteBody,
-      otherMembers.length > 0 &&
-        messages.deleteKeepsLinked(otherMembers.map(({ number }) => number).join(', ')),
       payableDocument &&
         balanceRiseCents > 0 &&
         messages.deleteRaisesBalance(
@@ -33,14 +33,17 @@ export function useDocumentDeletion({ document, group, payment }: DocumentDetail
           formatMoney(balanceRiseCents, document.currency),
         ),
       original && messages.deleteKeepsReplaced(original.number),
+      otherMembers.length > 0 &&
+        messages.deleteKeepsLinked(otherMembers.map(({ number }) => number).join(', ')),
+      messages.deleteBody,
     ];
-    return sentences.filter(Boolean).join(' ');
+    return sentences.filter(Boolean).join('\n\n');
   }
 
-  return useAction(async () => {
+  return useAction(async (document: DeletionTarget) => {
     const question = {
       title: messages.deleteTitle(document.number),
-      body: describeEffects(),
+      body: describeEffects(document),
       confirmLabel: common.delete,
       isDestructive: true,
     };

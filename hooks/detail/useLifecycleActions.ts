@@ -1,18 +1,21 @@
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import type { StoredDocument } from '@/domain/document';
+import { findPayableDocument } from '@/domain/documentGroup';
 import { commonMessages } from '@/i18n/messages/common';
 import { detailMessages } from '@/i18n/messages/detail';
 import { convertToInvoice, duplicateDocument, reissueDocument } from '@/operations/documents/copyDocument';
-import { askConfirmation } from '@/store/dialogStore';
+import type { DocumentDetail } from '@/operations/documents/readDocument';
+import { askConfirmation, showMenu } from '@/store/dialogStore';
 import { showSuccess } from '@/store/toastStore';
+import { TYPE_ICONS } from '@/theme/icons';
 
 import { openEditor, openSignaturePad, showDocumentInPlace } from '../navigation';
 import { useAction, type Action } from '../useAction';
 import { useLeaveDraftCheck } from '../useBusinessNamePrompt';
 
 export function useLifecycleActions(
-  document: StoredDocument,
+  { document, group, payment }: DocumentDetail,
+  openPaymentSheet: () => void,
 ): Record<'edit' | 'duplicate' | 'reissue' | 'convertToInvoice' | 'approve', Action> {
   const services = useServices();
   const common = useMessages(commonMessages);
@@ -23,6 +26,10 @@ export function useLifecycleActions(
     showSuccess(successText);
     showDocumentInPlace(documentId);
   }
+
+  const createDuplicate = useAction(() =>
+    showCreatedDocument(duplicateDocument(services, document.id), messages.duplicated),
+  );
 
   return {
     edit: useAction(async () => {
@@ -35,14 +42,28 @@ export function useLifecycleActions(
       if (!isSettled || (await askConfirmation(warning))) openEditor({ documentId: document.id }, true);
     }),
 
-    duplicate: useAction(() =>
-      showCreatedDocument(duplicateDocument(services, document.id), messages.duplicated),
-    ),
+    duplicate: useAction(() => {
+      const payableDocument =
+        document.type === 'receipt' && payment.balanceCents > 0 && findPayableDocument(group);
+      if (!payableDocument) return createDuplicate.run();
+      // A duplicate is unlinked, so as a second installment it would leave the balance unchanged.
+      showMenu(messages.duplicate, [
+        {
+          ...TYPE_ICONS.receipt,
+          label: messages.recordAnotherPayment(payableDocument.number),
+          onPress: openPaymentSheet,
+        },
+        { icon: 'copy-outline', label: messages.unlinkedCopy, onPress: createDuplicate.run },
+      ]);
+    }),
 
     reissue: useAction(async () => {
+      const isSigned = document.signaturePath !== null || document.clientApproval !== null;
       const question = {
         title: messages.reissueTitle(document.number),
-        body: messages.reissueBody,
+        body: isSigned
+          ? `${messages.reissueBody}\n\n${messages.reissueDropsSignatures}`
+          : messages.reissueBody,
         confirmLabel: messages.reissue,
       };
       if (await askConfirmation(question)) {

@@ -1,18 +1,22 @@
-import { useLocale, useMessages } from '@/context/locale';
+import { useFormatter, useLocale, useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
 import type { DocumentStatus } from '@/domain/document';
 import { getAvailableActions, listStatusChoices } from '@/domain/documentActions';
+import { findPayableDocument } from '@/domain/documentGroup';
+import { isActive } from '@/domain/status';
 import { commonMessages } from '@/i18n/messages/common';
 import { detailMessages } from '@/i18n/messages/detail';
 import { getStatusName } from '@/i18n/statusName';
 import { changeStatus } from '@/operations/documents/changeStatus';
 import type { DocumentDetail } from '@/operations/documents/readDocument';
-import { askConfirmation, showMenu } from '@/store/dialogStore';
+import { askConfirmation, showMenu, type MenuOption } from '@/store/dialogStore';
 import { showSuccess } from '@/store/toastStore';
 import { STATUS_TONES, type IconName } from '@/theme/icons';
 
 import { useAction } from '../useAction';
 import { useLeaveDraftCheck } from '../useBusinessNamePrompt';
+
+import { useDocumentDeletion } from './useDocumentDeletion';
 
 const STATUS_ICONS: Partial<Record<DocumentStatus, IconName>> = {
   sent: 'paper-plane-outline',
@@ -21,10 +25,10 @@ const STATUS_ICONS: Partial<Record<DocumentStatus, IconName>> = {
 };
 
 /** Returns the function that opens "Change status", or undefined when no other status can be chosen. */
-export function useStatusMenu(
-  { document, group }: DocumentDetail,
-  startPayment: () => void,
-): (() => void) | undefined {
+export function useStatusMenu(detail: DocumentDetail, startPayment: () => void): (() => void) | undefined {
+  const { document, group, payment } = detail;
+  const { formatMoney } = useFormatter();
+  const deletion = useDocumentDeletion(detail);
   const services = useServices();
   const { language } = useLocale();
   const common = useMessages(commonMessages);
@@ -40,6 +44,19 @@ export function useStatusMenu(
       isDestructive: true,
     };
     if (document.clientApproval && !(await askConfirmation(approvalWarning))) return;
+    if (status === 'cancelled' && payment.amountPaidCents > 0) {
+      const body = messages.cancelBody(formatMoney(payment.amountPaidCents, document.currency));
+      if (
+        !(await askConfirmation({
+          title: messages.cancelTitle,
+          body,
+          confirmLabel: messages.cancelInvoice,
+          cancelLabel: common.back,
+          isDestructive: true,
+        }))
+      )
+        return;
+    }
     if (!(await checkCanLeaveDraft())) return;
     changeStatus(services, document.id, status);
     showSuccess(messages.statusChanged);
@@ -47,18 +64,22 @@ export function useStatusMenu(
 
   const statuses = listStatusChoices(document, group);
   if (document.type === 'invoice' && getAvailableActions(document, group).recordPayment) {
-    statuses.push('paid');
+    statuses.unshift('paid');
   }
-  if (statuses.length === 0) return undefined;
+  const options: MenuOption[] = statuses.map((status) => ({
+    label: getStatusName(status, document.type, language),
+    icon: STATUS_ICONS[status] ?? 'checkmark-circle-outline',
+    tone: STATUS_TONES[status],
+    onPress: () => setStatus.run(status),
+  }));
 
-  return () =>
-    showMenu(
-      messages.changeStatus,
-      statuses.map((status) => ({
-        label: getStatusName(status, document.type, language),
-        icon: STATUS_ICONS[status] ?? 'checkmark-circle-outline',
-        tone: STATUS_TONES[status],
-        onPress: () => setStatus.run(status),
-      })),
-    );
+  const lastReceipt = group.filter((member) => member.type === 'receipt' && isActive(member)).at(-1);
+  if (lastReceipt && findPayableDocument(group)?.id === document.id) {
+    options.push({
+      label: messages.undoPayment,
+      icon: 'arrow-undo-outline',
+      onPress: () => deletion.run(lastReceipt),
+    });
+  }
+  return options.length > 0 ? () => showMenu(messages.changeStatus, options) : undefined;
 }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '@/context/services';
-import { hasUnfinishedItem } from '@/domain/editorDraft';
 import {
   createBlankItemForm,
   getDefaultTaxRate,
@@ -51,9 +50,7 @@ export function useNewItemStarter(): () => boolean {
       showError('tooManyItems');
       return false;
     }
-    if (!hasUnfinishedItem(draft)) {
-      updateDraft({ itemForm: createBlankItemForm(createId(), getDefaultTaxRate(repository.getSettings())) });
-    }
+    updateDraft({ itemForm: createBlankItemForm(createId(), getDefaultTaxRate(repository.getSettings())) });
     return true;
   };
 }

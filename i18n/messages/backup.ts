@@ -19,7 +19,7 @@ export const backupMessages = defineCatalog({
     confirmSaved: 'Yes, it is saved',
     notYet: 'Not yet',
     backupDone: 'Backup saved',
-    reminder: `You have changes from over ${BACKUP_REMINDER_DAYS} days ago that are in no backup.`,
+    reminder: `Some changes have gone ${BACKUP_REMINDER_DAYS} days without a backup.`,
     backUpNow: 'Back up now',
     restoreTitle: 'Bring your data back',
     restoreHint: 'Choose an Inkslip backup file. You will see what it holds before anything is replaced.',

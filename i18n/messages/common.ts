@@ -19,7 +19,6 @@ export const commonMessages = defineCatalog({
     saved: 'Saved',
     share: 'Share',
     notNow: 'Not now',
-    none: 'None',
     moreActions: 'More actions',
     search: 'Search',
     clearSearch: 'Clear search',
@@ -41,6 +40,7 @@ export const commonMessages = defineCatalog({
       },
     },
     tabs: { documents: 'Documents', clients: 'Clients', summary: 'Summary', settings: 'Settings' },
+    next: 'Next',
   },
   'pt-BR': {
     add: 'Adicionar',
@@ -60,7 +60,6 @@ export const commonMessages = defineCatalog({
     saved: 'Salvo',
     share: 'Enviar',
     notNow: 'Agora não',
-    none: 'Nenhum',
     moreActions: 'Mais ações',
     search: 'Buscar',
     clearSearch: 'Limpar busca',
@@ -82,6 +81,7 @@ export const commonMessages = defineCatalog({
       },
     },
     tabs: { documents: 'Documentos', clients: 'Clientes', summary: 'Resumo', settings: 'Ajustes' },
+    next: 'Próximo',
   },
   es: {
     add: 'Añadir',
@@ -101,7 +101,6 @@ export const commonMessages = defineCatalog({
     saved: 'Guardado',
     share: 'Enviar',
     notNow: 'Ahora no',
-    none: 'Ninguno',
     moreActions: 'Más acciones',
     search: 'Buscar',
     clearSearch: 'Borrar búsqueda',
@@ -123,5 +122,6 @@ export const commonMessages = defineCatalog({
       },
     },
     tabs: { documents: 'Documentos', clients: 'Clientes', summary: 'Resumen', settings: 'Ajustes' },
+    next: 'Siguiente',
   },
 });

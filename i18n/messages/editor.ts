@@ -12,7 +12,6 @@ export const editorMessages = defineCatalog({
     items: 'Items',
     addItem: 'Add item',
     editItem: 'Edit item',
-    unfinishedItem: (name: string) => `Not added yet: ${name}`,
     addAnother: 'Add another',
     removeItem: 'Remove item',
     moveUp: 'Move up',
@@ -42,6 +41,8 @@ export const editorMessages = defineCatalog({
     openInvoice: (number: string, balance: string) =>
       `This client still owes ${balance} on invoice ${number}. Is this payment for it?`,
     recordOnInvoice: (number: string) => `Record on ${number}`,
+    addClientDetails: 'Phone, tax ID, address',
+    savedClientHint: 'This is a saved client. For a different person, add a surname or a detail.',
   },
   'pt-BR': {
     editTitle: { quote: 'Editar orçamento', invoice: 'Editar fatura', receipt: 'Editar recibo' },
@@ -54,7 +55,6 @@ export const editorMessages = defineCatalog({
     items: 'Itens',
     addItem: 'Adicionar item',
     editItem: 'Editar item',
-    unfinishedItem: (name) => `Ainda não adicionado: ${name}`,
     addAnother: 'Adicionar outro',
     removeItem: 'Remover item',
     moveUp: 'Mover para cima',
@@ -100,6 +100,8 @@ export const editorMessages = defineCatalog({
     openInvoice: (number, balance) =>
       `Este cliente ainda deve ${balance} da fatura ${number}. O pagamento é dela?`,
     recordOnInvoice: (number) => `Registrar na ${number}`,
+    addClientDetails: 'Telefone, CPF, endereço',
+    savedClientHint: 'Este cliente já está salvo. Se for outra pessoa, inclua um sobrenome ou detalhe.',
   },
   es: {
     editTitle: { quote: 'Editar presupuesto', invoice: 'Editar factura', receipt: 'Editar recibo' },
@@ -112,7 +114,6 @@ export const editorMessages = defineCatalog({
     items: 'Conceptos',
     addItem: 'Añadir concepto',
     editItem: 'Editar concepto',
-    unfinishedItem: (name) => `Aún sin añadir: ${name}`,
     addAnother: 'Añadir otro',
     removeItem: 'Quitar concepto',
     moveUp: 'Subir',
@@ -142,5 +143,7 @@ export const editorMessages = defineCatalog({
     openInvoice: (number, balance) =>
       `Este cliente aún debe ${balance} de la factura ${number}. ¿El pago es de esa factura?`,
     recordOnInvoice: (number) => `Registrar en ${number}`,
+    addClientDetails: 'Teléfono, ID fiscal, dirección',
+    savedClientHint: 'Este cliente ya está guardado. Si es otra persona, añade un apellido o un detalle.',
   },
 });

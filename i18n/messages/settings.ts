@@ -72,7 +72,7 @@ export const settingsMessages = defineCatalog({
     deleteAll: 'Apagar todos os dados',
     deleteAllTitle: 'Apagar todos os dados?',
     deleteAllBody:
-      'Todos os documentos, clientes, imagens e ajustes deste celular serão apagados para sempre. Faça um backup antes, se puder precisar deles.',
+      'Todos os documentos, clientes, imagens e ajustes deste celular serão apagados para sempre. Faça um backup antes, caso ainda precise deles.',
     deleteEverything: 'Apagar tudo',
     documentStyle: 'Estilo do documento',
     styleNames: { classic: 'Clássico', modern: 'Moderno', minimal: 'Simples' },
@@ -118,7 +118,7 @@ export const settingsMessages = defineCatalog({
     deleteAll: 'Borrar todos los datos',
     deleteAllTitle: '¿Borrar todos los datos?',
     deleteAllBody:
-      'Todos los documentos, clientes, imágenes y ajustes de este teléfono se borrarán para siempre. Haz antes una copia si puedes necesitarlos.',
+      'Todos los documentos, clientes, imágenes y ajustes de este teléfono se borrarán para siempre. Haz antes una copia por si los necesitas.',
     deleteEverything: 'Borrar todo',
     documentStyle: 'Estilo del documento',
     styleNames: { classic: 'Clásico', modern: 'Moderno', minimal: 'Sencillo' },

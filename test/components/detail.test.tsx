@@ -26,6 +26,7 @@ import {
   addSentDocument,
   listAllDocuments,
 } from '@/test/support/documentBuilders';
+import { fakePresenter } from '@/test/support/FakeModal';
 import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;
@@ -72,6 +73,31 @@ it('shows the preview while the PDF is still being printed', async () => {
   finishPrinting();
 });
 
+it('does not let a double tap on Mark as sent convert the quote', async () => {
+  await openDetail(addDraft(services));
+  await pressButtons('Share');
+  await act(async () => fireEvent.press(getControl('Mark as sent')));
+  for (const delayMs of [250, 50, 50]) await act(() => jest.advanceTimersByTimeAsync(delayMs));
+  await pressButtons('Convert to invoice');
+  expect(listAllDocuments(services)).toHaveLength(1);
+});
+
+it('asks "Mark as sent?" after a share sheet that outlasts its promise', async () => {
+  await openDetail(addDraft(services));
+  fakePresenter.isBusy = true;
+  await pressButtons('Share');
+  fakePresenter.isBusy = false;
+  await advanceTimers();
+  expect(getControl('Mark as sent')).toBeVisible();
+});
+
+it('offers another payment in place of the duplicate of a partial one', async () => {
+  const invoiceId = addSentDocument(services, { type: 'invoice' });
+  await openDetail(addPayment(services, invoiceId, 20_000));
+  await pressButtons('Duplicate', 'Record another payment on INV-0001', 'Issue receipt');
+  expect(getDocument(services, invoiceId).status).toBe('paid');
+});
+
 describe('an invoice', () => {
   it('shows paid and remaining after a payment by percentage', async () => {
     await openDetail(addSentDocument(services, { type: 'invoice' }));
@@ -81,6 +107,14 @@ describe('an invoice', () => {
     await pressButtons('Issue receipt', /INV-0001.*Partly paid/);
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
     expect(screen.getByText('$300.00')).toBeVisible();
+  });
+
+  it('reopens when its last payment is undone', async () => {
+    const invoiceId = addSentDocument(services, { type: 'invoice' });
+    addPayment(services, invoiceId);
+    await openDetail(invoiceId);
+    await pressButtons('Status', 'Undo the last payment', 'Delete');
+    expect(getControl('Status, Sent')).toBeVisible();
   });
 
   it('rejects a payment above the balance beside the field', async () => {

@@ -24,6 +24,7 @@ import {
   extractText,
   getDetail,
   listAllDocuments,
+  VAT,
   type DocumentOverrides,
 } from '@/test/support/documentBuilders';
 import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
@@ -79,10 +80,10 @@ describe('items', () => {
     expect(screen.getByLabelText('Total, $2,000.00')).toBeVisible();
   });
 
-  it('keep typed text when their sheet is closed', async () => {
+  it('keep typed text when the discard question is declined', async () => {
     await pressButtons('Add item');
     await typeText('Description', 'Dimmer');
-    await pressButtons('Close', 'Add item, Not added yet: Dimmer');
+    await pressButtons('Close', 'Keep editing');
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('Dimmer');
   });
 
@@ -177,6 +178,36 @@ it('explains a denied contact permission', async () => {
   await launchApp(phone, NEW_QUOTE_URL);
   await pressButtons('From contacts');
   expect(getControl('Open settings')).toBeVisible();
+});
+
+it('prints the tax ID that was added to a typed client', async () => {
+  await openStoredQuote({ client: null });
+  await typeText('Client', 'Hilltop Gym');
+  await pressButtons('Phone, tax ID, address');
+  await typeText('Tax ID', '12-3456789');
+  await pressButtons('Save', 'Save options', 'Save and preview');
+  expect(getPreviewHtml()).toContain('Tax ID 12-3456789');
+});
+
+it('drops invisible characters from pasted text', async () => {
+  await launchApp(phone, NEW_QUOTE_URL);
+  await enterItem('Cable', '\u202A12.50\u202C');
+  expect(screen.getByLabelText('Total, $12.50')).toBeVisible();
+});
+
+it('switches a document to prices that include tax', async () => {
+  await openStoredQuote({ items: [buildItem({ taxRate: VAT })] });
+  await pressControl('My prices include tax', 'checkbox');
+  expect(screen.getByLabelText('Total, $500.00')).toBeVisible();
+});
+
+it('mounts the last of 200 items when it is scrolled into view', async () => {
+  await openStoredQuote({
+    items: Array.from({ length: 200 }, (_, index) => buildItem({ description: `Item ${index + 1}` })),
+  });
+  expect(listItemOrder()).not.toContain('Item 200');
+  fireEvent.scroll(getControl('Add item'), { nativeEvent: { contentOffset: { y: 12_000 } } });
+  expect(listItemOrder()).toContain('Item 200');
 });
 
 it('offers no archived client', async () => {

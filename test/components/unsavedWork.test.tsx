@@ -1,7 +1,14 @@
 import { screen } from 'expo-router/testing-library';
 
 import { getNextNumber } from '@/operations/numbering';
-import { enterItem, getControl, launchApp, pressButtons, typeText } from '@/test/support/appDriver';
+import {
+  advanceTimers,
+  enterItem,
+  getControl,
+  launchApp,
+  pressButtons,
+  typeText,
+} from '@/test/support/appDriver';
 import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;
@@ -47,4 +54,14 @@ describe('after the app is ended', () => {
   it('has consumed no number', () => {
     expect(getNextNumber(phone.services, 'quote')).toBe('QUO-0001');
   });
+});
+
+it('reopens an item that was being typed when the app ended', async () => {
+  await pressButtons('Add item');
+  await typeText('Description', 'Dimmer');
+  await advanceTimers();
+  screen.unmount();
+  await launchApp(phone);
+  await pressButtons('Continue');
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Dimmer');
 });

@@ -1,12 +1,22 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, View, type ModalProps } from 'react-native';
 
-/** Like the native modal, it hides the screen below from queries, and calls `onDismiss` on iOS only. */
-export default function FakeModal({ visible, onDismiss, children }: ModalProps) {
-  const reportDismissal = useEffectEvent(() => onDismiss?.());
+/** While `isBusy` is set, iOS drops a presentation, as it does under a share sheet. */
+export const fakePresenter = { isBusy: false };
+
+function PresentedModal({ onShow, onDismiss, children }: ModalProps) {
+  const [isDropped] = useState(Platform.OS === 'ios' && fakePresenter.isBusy);
+  const reportShow = useEffectEvent(onShow as () => void);
+  const reportDismissal = useEffectEvent(() => Platform.OS === 'ios' && onDismiss?.());
   useEffect(() => {
-    if (!visible || Platform.OS !== 'ios') return undefined;
+    if (isDropped) return undefined;
+    reportShow();
     return () => void setTimeout(() => reportDismissal());
-  }, [visible]);
-  return visible ? <View testID="modal">{children}</View> : null;
+  }, [isDropped]);
+  return isDropped ? null : <View testID="modal">{children}</View>;
+}
+
+/** Like the native modal, it calls `onShow`, and `onDismiss` on iOS only. */
+export default function FakeModal(props: ModalProps) {
+  return props.visible ? <PresentedModal {...props} /> : null;
 }

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { AppProviders } from '@/components/root/AppProviders';
 import { phoneViews } from '@/platform/phoneViews';
 import { useDialogStore } from '@/store/dialogStore';
 import { clearFilters } from '@/store/documentFilterStore';
+import { useDoubleTapStore } from '@/store/doubleTapStore';
 import { hideToast } from '@/store/toastStore';
 
 import { buildLabelPattern } from './labelPattern';
@@ -32,6 +34,7 @@ export async function advanceTimers() {
 export async function launchApp(phone: TestPhone, initialUrl = '/') {
   tapCount = 0;
   hideToast();
+  useDoubleTapStore.setState(useDoubleTapStore.getInitialState());
   clearFilters();
   useDialogStore.setState(useDialogStore.getInitialState());
   const Providers = ({ children }: PropsWithChildren) => (
@@ -53,7 +56,9 @@ export function getTopLayer() {
 }
 
 export function getControl(name: string | RegExp, role: Role = 'button') {
-  return getTopLayer().getByRole(role, { name: buildLabelPattern(name) });
+  return getTopLayer().getByRole(role === 'tab' && Platform.OS === 'ios' ? 'button' : role, {
+    name: buildLabelPattern(name),
+  });
 }
 
 export async function pressControl(name: string | RegExp, role: Role = 'button') {
@@ -100,5 +105,6 @@ export function drawStroke() {
 }
 
 export function getPreviewHtml(): string {
-  return screen.getByLabelText('Document preview').props.source.html;
+  return screen.getAllByLabelText('Document preview', { includeHiddenElements: true }).at(-1)!.props.source
+    .html;
 }
