@@ -6,8 +6,8 @@ import { version } from './package.json';
 // This file runs outside the bundler and cannot import the theme; a test keeps these equal to it.
 const LIGHT_BACKGROUND = '#F3EDE2';
 const DARK_BACKGROUND = '#0D3B66';
-const ICON_BACKGROUND = '#8B5E3C';
 
+const ICON_BACKGROUND = '#8B5E3C';
 const APP_ID = 'app.inkslip.mobile';
 
 // A development build needs the network to reach Metro, and an overlay for its menu.

@@ -1,1 +1,1 @@
-export { MissingRecordScreen as default } from '@/components/ui/MissingRecordScreen';
+export { MissingRecordScreen as default } from '@/components/ui/screens/MissingRecordScreen';

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
+import { createRequiredContext } from './createRequiredContext';
+
 export interface HtmlViewProps {
   /** A whole HTML document whose viewport is one A4 page wide. The view fills its parent and fits that width. */
   html: string;
@@ -23,3 +25,6 @@ export interface PlatformViews {
   /** Returns a base64 PNG of a mounted view that holds one Svg, with a transparent background. */
   captureView: (view: View, sizePixels: { width: number; height: number }) => Promise<string>;
 }
+
+export const [PlatformViewsContext, usePlatformViews] =
+  createRequiredContext<PlatformViews>('PlatformViewsContext');

@@ -1,8 +1,8 @@
 import { and, count, desc, eq, getTableColumns, max, sql } from 'drizzle-orm';
 
-import type { Client } from '@/domain/party';
+import type { Client } from '@/domain/parties/party';
+import { compactTaxId } from '@/domain/parties/taxId';
 import { buildSearchText, normalizeSearchText } from '@/domain/searchText';
-import { compactTaxId } from '@/domain/taxId';
 import type { ClientRepository } from '@/operations/repository';
 
 import { prepareBulkInsert } from './bulkInsert';

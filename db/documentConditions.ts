@@ -1,6 +1,6 @@
 import { and, between, eq, lt, or, sql, type SQL } from 'drizzle-orm';
 
-import type { DocumentFilter, Figure, StatusFilter } from '@/domain/documentFilter';
+import type { DocumentFilter, Figure, StatusFilter } from '@/domain/documents/documentFilter';
 
 import { clients } from './schema/clients';
 import { documents } from './schema/documents';

@@ -1,7 +1,7 @@
 import { and, between, count, desc, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
 
-import { DOCUMENT_TYPES } from '@/domain/document';
-import type { DocumentFilter } from '@/domain/documentFilter';
+import { DOCUMENT_TYPES } from '@/domain/documents/document';
+import type { DocumentFilter } from '@/domain/documents/documentFilter';
 import type { DocumentQueryRepository } from '@/operations/repository';
 
 import type { DrizzleDatabase } from './connection';
@@ -98,7 +98,7 @@ export function createDocumentQueryRepository(db: DrizzleDatabase): DocumentQuer
         .all();
     },
 
-    listLapsedQuoteIds(today) {
+    listQuoteIdsToExpire(today) {
       return db
         .select({ id: documents.id })
         .from(documents)

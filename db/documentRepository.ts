@@ -1,6 +1,6 @@
 import { eq, getTableColumns, gt, inArray, sql } from 'drizzle-orm';
 
-import type { DocumentRecord, StoredDocument } from '@/domain/document';
+import type { DocumentRecord, StoredDocument } from '@/domain/documents/document';
 import { buildSearchText } from '@/domain/searchText';
 import type { DocumentRepository } from '@/operations/repository';
 

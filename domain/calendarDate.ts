@@ -27,3 +27,7 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 export function getMonthStart(date: string): string {
   return `${date.slice(0, 7)}-01`;
 }
+
+export function convertTimestampToDate(timestamp: string): string {
+  return formatCalendarDate(new Date(timestamp));
+}

@@ -1,4 +1,4 @@
-export const ERROR_CODES = [
+const ERROR_CODES = [
   // Typed numbers
   'numberRequired',
   'numberInvalid',
@@ -97,7 +97,7 @@ export async function runWithErrorCode<Result>(
   }
 }
 
-/** Any other error comes from a database or file write. */
+/** An error without a code is reported as a failed save, which the user can retry. */
 export function getErrorCode(error: unknown): ErrorCode {
   return error instanceof AppError ? error.code : 'saveFailed';
 }

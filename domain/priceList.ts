@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { itemContentSchema } from './document';
+import { itemContentSchema } from './documents/document';
 import { currencySchema, idSchema } from './fieldSchemas';
 
 /** Unique by currency and normalized description. */

@@ -1,6 +1,6 @@
-import type { DocumentRecord, Presentation } from './document';
-import type { DocumentListEntry, DocumentSum, Figure } from './documentFilter';
-import type { Issuer } from './party';
+import type { DocumentRecord, Presentation } from './documents/document';
+import type { DocumentListEntry, DocumentSum, Figure } from './documents/documentFilter';
+import type { Issuer } from './parties/party';
 import type { Period } from './period';
 
 export interface CurrencyFigures {

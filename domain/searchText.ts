@@ -1,4 +1,4 @@
-import { removeInvisibleCharacters } from './invisibleCharacters';
+import { removeInvisibleCharacters } from './forms/invisibleCharacters';
 
 /** Lowercases, strips accents and collapses spaces, because SQLite folds only ASCII. */
 export function normalizeSearchText(text: string): string {

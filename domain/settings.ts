@@ -53,11 +53,7 @@ export type DocumentStyle = z.infer<typeof documentStyleSchema>;
 export const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
-export const termDaysSchema = z
-  .number()
-  .int()
-  .min(0, 'termDaysOutOfRange')
-  .max(MAX_TERM_DAYS, 'termDaysOutOfRange');
+const termDaysSchema = z.number().int().min(0, 'termDaysOutOfRange').max(MAX_TERM_DAYS, 'termDaysOutOfRange');
 
 export const settingsSchema = z.object({
   language: z.enum(LANGUAGE_SETTINGS),
@@ -92,3 +88,8 @@ export const DEFAULT_SETTINGS: Settings = {
   lastPaymentTerms: '',
   lastWarranty: '',
 };
+
+export function getDefaultTaxRate({ taxRates, defaultTaxRateId }: Settings): TaxRate | null {
+  const rate = taxRates.find(({ id }) => id === defaultTaxRateId);
+  return rate ? extractTaxRate(rate) : null;
+}

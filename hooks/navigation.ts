@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import { Keyboard } from 'react-native';
 
-import type { DocumentFilter, Figure } from '@/domain/documentFilter';
+import type { DocumentFilter, Figure } from '@/domain/documents/documentFilter';
 import type { SignatureTarget } from '@/domain/signatureTarget';
 import type { EditorTarget } from '@/operations/documents/editorSession';
 

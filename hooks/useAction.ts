@@ -1,26 +1,12 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
-import { useServices } from '@/context/services';
-import { getErrorCode, isUnexpectedError } from '@/domain/errors';
 import { DOUBLE_TAP_WINDOW_MS } from '@/store/doubleTapStore';
-import { showError } from '@/store/toastStore';
+
+import { useErrorReporter } from './useErrorReporter';
 
 export interface Action<Arguments extends unknown[] = []> {
   run: (...taskArguments: Arguments) => void;
   isRunning: boolean;
-}
-
-/** Returns the one function that turns a failure into the message that the user sees. */
-export function useErrorReporter(): (error: unknown) => void {
-  const { logError } = useServices();
-  return useCallback(
-    (error) => {
-      const errorCode = getErrorCode(error);
-      if (errorCode !== 'cancelled') showError(errorCode);
-      if (isUnexpectedError(error)) logError(error);
-    },
-    [logError],
-  );
 }
 
 /** Wraps what a button does: a double tap runs `task` once, and a failure is shown and can be retried. */

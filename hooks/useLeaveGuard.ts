@@ -4,13 +4,13 @@ import { useEffect, useState } from 'react';
 
 import { useMessages } from '@/context/locale';
 import { commonMessages } from '@/i18n/messages/common';
-import { askConfirmation } from '@/store/dialogStore';
+import { askToDiscard } from '@/store/dialogStore';
 
-import { useErrorReporter } from './useAction';
+import { useErrorReporter } from './useErrorReporter';
 
 /**
  * Asks before the screen closes with unsaved changes.
- * Returns the function to leave with after a save: it lifts the guard, and then calls `navigate`.
+ * Returns the function to leave with after a save: it disables the check, and then calls `navigate`.
  */
 export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => void): (navigate: () => void) => void {
   const navigation = useNavigation();
@@ -31,14 +31,4 @@ export function useLeaveGuard(hasChanges: boolean, onDiscard?: () => void): (nav
   useEffect(() => exit?.navigate(), [exit]);
 
   return (navigate) => setExit((currentExit) => currentExit ?? { navigate });
-}
-
-export function askToDiscard(messages: typeof commonMessages.en): Promise<boolean> {
-  return askConfirmation({
-    title: messages.discardTitle,
-    body: messages.discardBody,
-    confirmLabel: messages.discard,
-    cancelLabel: messages.keepEditing,
-    isDestructive: true,
-  });
 }

@@ -1,5 +1,5 @@
 import { useMessages } from '@/context/locale';
-import { DOCUMENT_TYPES } from '@/domain/document';
+import { DOCUMENT_TYPES } from '@/domain/documents/document';
 import { documentListMessages } from '@/i18n/messages/documents';
 import { termMessages } from '@/i18n/messages/terms';
 import { showMenu, type MenuOption } from '@/store/dialogStore';

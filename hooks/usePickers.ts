@@ -3,13 +3,14 @@ import { useEffect, useEffectEvent } from 'react';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
 import { runWithErrorCode } from '@/domain/errors';
-import { createEmptyAddress, type Party } from '@/domain/party';
+import { createEmptyAddress, type Party } from '@/domain/parties/party';
 import { commonMessages } from '@/i18n/messages/common';
 import type { PickedImage, PickResult } from '@/operations/services';
 import { askConfirmation } from '@/store/dialogStore';
 
-import { useAction, useErrorReporter, type Action } from './useAction';
-import { useProfile } from './useStoredData';
+import { useProfile } from './queries/useStoredData';
+import { useAction, type Action } from './useAction';
+import { useErrorReporter } from './useErrorReporter';
 
 /** Unwraps a picker's result. After a denied permission it explains why, and offers the system settings. */
 function usePickResultHandler(

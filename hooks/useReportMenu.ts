@@ -6,7 +6,8 @@ import { createReportCsv, createReportPdf } from '@/operations/report';
 import { shareFile } from '@/operations/shareFile';
 import { showMenu } from '@/store/dialogStore';
 
-import { useAction, useErrorReporter } from './useAction';
+import { useAction } from './useAction';
+import { useErrorReporter } from './useErrorReporter';
 
 export function useReportMenu(period: Period): { openReportMenu: () => void; isPreparing: boolean } {
   const services = useServices();

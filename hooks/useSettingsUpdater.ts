@@ -2,7 +2,7 @@ import { useServices } from '@/context/services';
 import type { Settings } from '@/domain/settings';
 import { updateSettings } from '@/operations/settings';
 
-import { useErrorReporter } from './useAction';
+import { useErrorReporter } from './useErrorReporter';
 
 /** For an idempotent write that the user may repeat at once, such as choosing a color. */
 export function useSettingsUpdater(): (change: Partial<Settings>) => void {

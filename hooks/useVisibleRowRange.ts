@@ -1,16 +1,12 @@
 import { useWindowDimensions } from 'react-native';
-import { useStore, type StoreApi } from 'zustand';
+import { useStore } from 'zustand';
 
-import { createRequiredContext } from '@/context/createRequiredContext';
+import { useScrollOffsetStore } from '@/context/scrollOffset';
 
 // Also covers the sections above the list, whose height is not measured.
 const ROWS_ABOVE_VIEWPORT = 14;
 // The range moves in steps of this many rows, and reaches as far below the viewport.
 const ROWS_PER_STEP = 4;
-
-/** ScreenBody provides its vertical scroll offset. */
-export const [ScrollOffsetContext, useScrollOffsetStore] =
-  createRequiredContext<StoreApi<number>>('ScrollOffsetContext');
 
 /** The rows to mount in a list of equally high rows that starts near the top of a ScreenBody. */
 export function useVisibleRowRange(

@@ -1,8 +1,8 @@
 import { formatAddress } from 'localized-address-format';
 
-import { getCountryName } from '@/domain/country';
 import type { Locale } from '@/domain/locale';
-import { isAddressEmpty, type Address } from '@/domain/party';
+import { getCountryName } from '@/domain/parties/country';
+import { isAddressEmpty, type Address } from '@/domain/parties/party';
 
 const NUMBER_FIRST_COUNTRIES = [
   'AU',

@@ -2,8 +2,8 @@ import { convertNumberToWords } from '@brazilian-utils/brazilian-utils/convert-n
 import { toCardinal } from 'n2words/en-US';
 import { toWords } from 'to-words/es-ES';
 
-import { getMinorUnitDigits } from '@/domain/currency';
 import type { Language } from '@/domain/locale';
+import { getMinorUnitDigits } from '@/domain/money/currency';
 
 import { CURRENCY_UNITS, type Gender, type UnitName } from './currencyUnits';
 

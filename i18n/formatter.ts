@@ -1,5 +1,5 @@
-import { convertToMajorUnits, getMinorUnitDigits } from '@/domain/currency';
 import type { Locale } from '@/domain/locale';
+import { convertToMajorUnits, getMinorUnitDigits } from '@/domain/money/currency';
 import type { Period } from '@/domain/period';
 import type { TaxRate } from '@/domain/settings';
 

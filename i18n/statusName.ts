@@ -1,6 +1,6 @@
-import type { DocumentType } from '@/domain/document';
+import type { DocumentType } from '@/domain/documents/document';
+import type { StatusLabel } from '@/domain/documents/status';
 import type { Language } from '@/domain/locale';
-import type { StatusLabel } from '@/domain/status';
 
 import { termMessages } from './messages/terms';
 

@@ -1,6 +1,6 @@
-import { DOCUMENT_TYPES } from '@/domain/document';
-import { DEFAULT_PREFIXES } from '@/domain/numbering';
-import { createEmptyParty } from '@/domain/party';
+import { DOCUMENT_TYPES } from '@/domain/documents/document';
+import { DEFAULT_PREFIXES } from '@/domain/documents/numbering';
+import { createEmptyParty } from '@/domain/parties/party';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 
 import { getTimestamp } from './clock';

@@ -1,9 +1,9 @@
-import { getInternationalDigits } from '@/domain/contactUrls';
-import type { CurrencySum } from '@/domain/documentFilter';
+import type { CurrencySum } from '@/domain/documents/documentFilter';
 import { AppError } from '@/domain/errors';
 import { parseInput } from '@/domain/fieldSchemas';
-import type { Client, Party } from '@/domain/party';
-import { clientFormSchema, type ClientFormValues } from '@/domain/partyForm';
+import { clientFormSchema, type ClientFormValues } from '@/domain/forms/partyForm';
+import { getInternationalDigits } from '@/domain/parties/contactUrls';
+import type { Client, Party } from '@/domain/parties/party';
 
 import { getTimestamp, getToday } from './clock';
 import { commitChange } from './commitChange';
@@ -66,14 +66,16 @@ export function listClientSuggestions({ repository }: Services, searchText: stri
 export function resolveClientId(services: Services, client: Party & { id: string }): string {
   if (services.repository.findClient(client.id)) return client.id;
   const [match, ...otherMatches] = listMatchingClients(services, client);
-  if (otherMatches.length > 0)
+  if (otherMatches.length > 0) {
     throw new AppError(
       'clientAmbiguous',
       `${otherMatches.length + 1} clients have the name of client ${client.id}`,
     );
+  }
   if (!match) insertClient(services, client.id, { ...client, notes: '' });
-  else if (match.phone === '' && client.phone !== '')
+  else if (match.phone === '' && client.phone !== '') {
     services.repository.updateClient({ ...match, phone: client.phone });
+  }
   return match?.id ?? client.id;
 }
 

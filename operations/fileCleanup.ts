@@ -1,4 +1,4 @@
-import { listDraftImagePaths } from '@/domain/editorDraft';
+import { listDraftImagePaths } from '@/domain/forms/editorDraft';
 
 import { EXPORT_DIRECTORY, IMAGE_DIRECTORY, PDF_DIRECTORY, STAGING_DIRECTORY } from './directories';
 import { runAndLogError } from './runAndLogError';
@@ -33,7 +33,7 @@ export function listOrphanImagePaths({ repository, files }: Services): string[] 
 export async function deleteOrphanFiles(services: Services): Promise<void> {
   const { repository, files, getCurrentTime } = services;
   // A recent file may belong to an operation that is still running.
-  const isOldEnough = (path: string): boolean => {
+  const hasMinOrphanAge = (path: string): boolean => {
     const fileInfo = files.getFileInfo(path);
     return (
       fileInfo !== null && getCurrentTime().getTime() - fileInfo.modifiedAt.getTime() >= MIN_ORPHAN_AGE_MS
@@ -44,7 +44,7 @@ export async function deleteOrphanFiles(services: Services): Promise<void> {
     ...files.listDirectory(EXPORT_DIRECTORY),
     ...files.listDirectory(STAGING_DIRECTORY),
   ];
-  for (const path of orphanPaths.filter(isOldEnough)) files.deleteFile(path);
+  for (const path of orphanPaths.filter(hasMinOrphanAge)) files.deleteFile(path);
 
   const yieldIfDue = createTimeSlicer();
   for (const directory of files.listDirectory(PDF_DIRECTORY)) {

@@ -24,7 +24,7 @@ export function storeImage({ files, createId }: Services, base64: string, extens
 }
 
 export async function importLogo(services: Services, image: PickedImage): Promise<string> {
-  assertImageSize(image);
+  assertImageByteLimit(image);
   const encoding = {
     format: 'png',
     maxWidth: MAX_LOGO_WIDTH_PIXELS,
@@ -38,7 +38,7 @@ export async function importLogo(services: Services, image: PickedImage): Promis
 }
 
 export async function importPhoto(services: Services, image: PickedImage): Promise<string> {
-  assertImageSize(image);
+  assertImageByteLimit(image);
   let base64 = '';
   for (const { maxSide, quality } of PHOTO_ENCODINGS) {
     const encoding = { format: 'jpeg', maxWidth: maxSide, maxHeight: maxSide, quality } as const;
@@ -58,7 +58,7 @@ export async function loadImageSources({ files }: Services, paths: string[]): Pr
   return sources;
 }
 
-function assertImageSize({ sizeBytes }: PickedImage): void {
+function assertImageByteLimit({ sizeBytes }: PickedImage): void {
   if (sizeBytes > MAX_PICKED_IMAGE_BYTES) {
     throw new AppError(
       'imageTooLarge',

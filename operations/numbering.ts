@@ -1,12 +1,12 @@
-import type { DocumentType } from '@/domain/document';
-import { AppError } from '@/domain/errors';
-import { parseInput } from '@/domain/fieldSchemas';
+import type { DocumentType } from '@/domain/documents/document';
 import {
   findUnusedSeq,
   formatDocumentNumber,
   numberingSettingSchema,
   type NumberingSetting,
-} from '@/domain/numbering';
+} from '@/domain/documents/numbering';
+import { AppError } from '@/domain/errors';
+import { parseInput } from '@/domain/fieldSchemas';
 
 import { commitChange } from './commitChange';
 import type { Repository } from './repository';

@@ -1,10 +1,10 @@
 import { dequal } from 'dequal/lite';
 
-import type { ItemContent } from '@/domain/document';
+import type { ItemContent } from '@/domain/documents/document';
 import { AppError } from '@/domain/errors';
 import { parseInput } from '@/domain/fieldSchemas';
-import { getDefaultTaxRate } from '@/domain/itemForm';
 import { priceListEntrySchema, type PriceListEntry } from '@/domain/priceList';
+import { getDefaultTaxRate } from '@/domain/settings';
 
 import { commitChange } from './commitChange';
 import type { Services } from './services';

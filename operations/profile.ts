@@ -1,5 +1,5 @@
 import { parseInput } from '@/domain/fieldSchemas';
-import { businessProfileSchema, type BusinessProfile } from '@/domain/party';
+import { businessProfileSchema, type BusinessProfile } from '@/domain/parties/party';
 
 import { getTimestamp } from './clock';
 import { commitChange } from './commitChange';

@@ -1,10 +1,10 @@
 import type { BackupStatus } from '@/domain/backup/backupStatus';
-import type { DocumentRecord, DocumentType, StoredDocument } from '@/domain/document';
-import type { CurrencySum, DocumentFilter, DocumentListEntry } from '@/domain/documentFilter';
-import type { GroupMember } from '@/domain/documentGroup';
-import type { EditorDraft } from '@/domain/editorDraft';
-import type { NumberingSetting, UsedSeries } from '@/domain/numbering';
-import type { BusinessProfile, Client } from '@/domain/party';
+import type { DocumentRecord, DocumentType, StoredDocument } from '@/domain/documents/document';
+import type { CurrencySum, DocumentFilter, DocumentListEntry } from '@/domain/documents/documentFilter';
+import type { GroupMember } from '@/domain/documents/documentGroup';
+import type { NumberingSetting, UsedSeries } from '@/domain/documents/numbering';
+import type { EditorDraft } from '@/domain/forms/editorDraft';
+import type { BusinessProfile, Client } from '@/domain/parties/party';
 import type { Period } from '@/domain/period';
 import type { PriceListEntry } from '@/domain/priceList';
 import type { ReportEntry } from '@/domain/report';
@@ -18,7 +18,7 @@ export interface PageRequest<Row> {
   after?: Row;
 }
 
-export type DocumentStateChange = Partial<
+type DocumentStateChange = Partial<
   Pick<DocumentRecord, 'status' | 'signaturePath' | 'clientApproval' | 'replacedAt' | 'pdfPath' | 'updatedAt'>
 >;
 
@@ -47,7 +47,7 @@ export interface DocumentQueryRepository {
   listGroupEntries(documentGroupId: string): DocumentListEntry[];
   /** The period's active documents, oldest first. */
   listReportEntries(period: Period): ReportEntry[];
-  listLapsedQuoteIds(today: string): string[];
+  listQuoteIdsToExpire(today: string): string[];
   countDocuments(filter: DocumentFilter, today: string): number;
   sumDocuments(filter: DocumentFilter, today: string): CurrencySum[];
   /** `month` is the month's first day. */

@@ -1,6 +1,6 @@
-import type { DocumentType } from '@/domain/document';
+import type { DocumentType } from '@/domain/documents/document';
 import type { DeviceLocale } from '@/domain/locale';
-import type { Address } from '@/domain/party';
+import type { Address } from '@/domain/parties/party';
 import type { Settings } from '@/domain/settings';
 
 import type { Repository } from './repository';
@@ -10,13 +10,13 @@ export interface FileWriter {
   close(): void;
 }
 
-export interface FileReader {
+interface FileReader {
   /** Returns an empty array at the end of the file. */
   readBytes(maxByteCount: number): Uint8Array;
   close(): void;
 }
 
-export interface FileInfo {
+interface FileInfo {
   sizeBytes: number;
   modifiedAt: Date;
 }

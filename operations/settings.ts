@@ -1,4 +1,4 @@
-import type { Presentation } from '@/domain/document';
+import type { Presentation } from '@/domain/documents/document';
 import { parseInput } from '@/domain/fieldSchemas';
 import { resolveLocale } from '@/domain/locale';
 import { settingsSchema, type Settings } from '@/domain/settings';

@@ -1,7 +1,7 @@
-import type { PrintableDocument } from '@/domain/document';
-import { createBlankContent } from '@/domain/documentContent';
-import { calculatePaymentState } from '@/domain/documentGroup';
-import { createEmptyParty } from '@/domain/party';
+import type { PrintableDocument } from '@/domain/documents/document';
+import { createBlankContent } from '@/domain/documents/documentContent';
+import { calculatePaymentState } from '@/domain/documents/documentGroup';
+import { createEmptyParty } from '@/domain/parties/party';
 import { settingsMessages } from '@/i18n/messages/settings';
 
 import { getToday } from './clock';

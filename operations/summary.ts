@@ -1,4 +1,4 @@
-import type { CurrencySum, DocumentFilter, DocumentSum, Figure } from '@/domain/documentFilter';
+import type { CurrencySum, DocumentFilter, DocumentSum, Figure } from '@/domain/documents/documentFilter';
 import { getMonthPeriod, listChartMonths, type Period } from '@/domain/period';
 import type { CurrencyFigures } from '@/domain/report';
 
@@ -17,7 +17,7 @@ export interface CurrencySummary extends CurrencyFigures {
   months: MonthlySums[];
 }
 
-export interface Receivables {
+interface Receivables {
   openSums: CurrencySum[];
   overdueCount: number;
   waitingQuoteCount: number;

@@ -16,7 +16,7 @@ export function saveTaxRate(services: Services, input: TaxRateSetting, isDefault
     repository.saveSettings({
       ...settings,
       taxRates: storedRate
-        ? settings.taxRates.map((each) => (each === storedRate ? rate : each))
+        ? settings.taxRates.map((taxRate) => (taxRate === storedRate ? rate : taxRate))
         : [...settings.taxRates, rate],
       defaultTaxRateId: isDefault ? rate.id : otherDefaultId,
     });

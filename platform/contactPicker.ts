@@ -1,6 +1,6 @@
 import { Contact, requestPermissionsAsync } from 'expo-contacts';
 
-import { removeInvisibleCharacters } from '@/domain/invisibleCharacters';
+import { removeInvisibleCharacters } from '@/domain/forms/invisibleCharacters';
 import type { PickedContact, PickResult } from '@/operations/services';
 
 export async function pickContact(): Promise<PickResult<PickedContact>> {

@@ -13,7 +13,7 @@ import type { ImageEncoding, ImageLibrary, PickedImage } from '@/operations/serv
 const SAVE_FORMATS = { png: SaveFormat.PNG, jpeg: SaveFormat.JPEG };
 
 // Android reports no `fileSize` for some providers, so the picker's copy is measured.
-function describeAsset({ uri }: ImagePickerAsset): PickedImage {
+function buildPickedImage({ uri }: ImagePickerAsset): PickedImage {
   return { uri, sizeBytes: new File(uri).size };
 }
 
@@ -28,12 +28,12 @@ export const phoneImageLibrary: ImageLibrary = {
     });
     return result.canceled
       ? { status: 'cancelled' }
-      : { status: 'picked', value: result.assets.map(describeAsset) };
+      : { status: 'picked', value: result.assets.map(buildPickedImage) };
   },
 
   async takePendingImages() {
     const result = await getPendingResultAsync();
-    return result && 'assets' in result && result.assets ? result.assets.map(describeAsset) : [];
+    return result && 'assets' in result && result.assets ? result.assets.map(buildPickedImage) : [];
   },
 
   async encodeImage({ uri }, encoding) {

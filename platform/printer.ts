@@ -2,9 +2,14 @@ import { File } from 'expo-file-system';
 import { printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { Platform } from 'react-native';
 
-import { addPageMarginRule, PAGE_HEIGHT_POINTS, PAGE_MARGIN_POINTS, PAGE_WIDTH_POINTS } from '@/domain/page';
-import { createTaskQueue } from '@/domain/taskQueue';
+import {
+  addPageMarginRule,
+  PAGE_HEIGHT_POINTS,
+  PAGE_MARGIN_POINTS,
+  PAGE_WIDTH_POINTS,
+} from '@/domain/pageGeometry';
 import type { PdfPrinter } from '@/operations/services';
+import { createTaskQueue } from '@/operations/taskQueue';
 
 import { moveIntoStore } from './files';
 

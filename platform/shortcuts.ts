@@ -1,7 +1,7 @@
 import * as QuickActions from 'expo-quick-actions';
 import { Platform } from 'react-native';
 
-import { DOCUMENT_TYPES, type DocumentType } from '@/domain/document';
+import { DOCUMENT_TYPES, type DocumentType } from '@/domain/documents/document';
 import type { HomeScreenShortcuts } from '@/operations/services';
 
 const IOS_ICONS: Record<DocumentType, string> = {

@@ -1,8 +1,10 @@
 import { create } from 'zustand';
 
-import type { IconName, Tone } from '@/theme/icons';
+import { type commonMessages } from '@/i18n/messages/common';
+import type { IconName } from '@/theme/icons';
+import type { Tone } from '@/theme/tones';
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   body: string;
   confirmLabel: string;
@@ -24,7 +26,7 @@ type DialogContent =
   | { kind: 'menu'; title: string; options: MenuOption[] }
   | { kind: 'businessName'; title: string };
 
-export type Dialog = DialogContent & { resolve: (isConfirmed: boolean) => void };
+type Dialog = DialogContent & { resolve: (isConfirmed: boolean) => void };
 
 interface DialogState {
   /** DialogHost shows the first one. */
@@ -60,4 +62,14 @@ export function finishDialog(dialog: Dialog, isConfirmed: boolean): void {
 export function setSheetVisible(sheetId: string, isVisible: boolean): void {
   const otherIds = useDialogStore.getState().visibleSheetIds.filter((id) => id !== sheetId);
   useDialogStore.setState({ visibleSheetIds: isVisible ? [...otherIds, sheetId] : otherIds });
+}
+
+export function askToDiscard(messages: typeof commonMessages.en): Promise<boolean> {
+  return askConfirmation({
+    title: messages.discardTitle,
+    body: messages.discardBody,
+    confirmLabel: messages.discard,
+    cancelLabel: messages.keepEditing,
+    isDestructive: true,
+  });
 }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-import type { DocumentType } from '@/domain/document';
-import { listStatusFilters, type DocumentFilter, type StatusFilter } from '@/domain/documentFilter';
+import type { DocumentType } from '@/domain/documents/document';
+import { listStatusFilters, type DocumentFilter, type StatusFilter } from '@/domain/documents/documentFilter';
 
 /** The filters of the Documents tab. */
 export const useDocumentFilterStore = create<Pick<DocumentFilter, 'type' | 'status' | 'searchText'>>(

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { findTotalChangeError } from '@/domain/documentGroup';
-import type { DocumentErrors } from '@/domain/documentInput';
+import { findTotalChangeError } from '@/domain/documents/documentGroup';
+import type { DocumentErrors } from '@/domain/documents/documentInput';
+import type { Totals } from '@/domain/documents/totals';
 import {
   calculateDraftTotals,
   findDraftErrors,
@@ -10,8 +11,7 @@ import {
   PRICED_FIELDS,
   type EditorDraft,
   type EditorItem,
-} from '@/domain/editorDraft';
-import type { Totals } from '@/domain/totals';
+} from '@/domain/forms/editorDraft';
 import type { EditorSession } from '@/operations/documents/editorSession';
 
 export interface EditorState extends EditorSession {
@@ -81,7 +81,7 @@ export function createEditorStore(session: EditorSession): EditorStore {
       },
 
       validateDraft(isSharing) {
-        set({ validationMode: isSharing || !isEditingDraft(session) ? 'complete' : 'fields' });
+        set({ validationMode: isSharing || !hasDraftStatus(session) ? 'complete' : 'fields' });
         set({ errors: findEditorErrors(get()) });
         return get().errors;
       },
@@ -96,7 +96,7 @@ function findEditorErrors({ draft, validationMode, storedDocument, group }: Edit
   return { total, ...findDraftErrors(draft, validationMode === 'complete') };
 }
 
-export function isEditingDraft({ storedDocument }: EditorSession): boolean {
+export function hasDraftStatus({ storedDocument }: EditorSession): boolean {
   return storedDocument === undefined || storedDocument.status === 'draft';
 }
 

@@ -1,9 +1,9 @@
-import type { PrintableDocument } from '@/domain/document';
+import type { PrintableDocument } from '@/domain/documents/document';
 
 import type { ImageSources } from './html';
 import { renderHeader, renderPage } from './page';
 import { createRenderContext } from './renderContext';
-import { renderFacts, renderLegalNotice, renderNotes, renderPhotos } from './sections/details';
+import { renderPaymentAndJobDetails, renderLegalNotice, renderNotes, renderPhotos } from './sections/details';
 import { renderHeading, renderReceiptStatement, renderSummary } from './sections/introduction';
 import { renderItemTable } from './sections/itemTable';
 import { renderPaymentRequest } from './sections/paymentRequest';
@@ -16,7 +16,7 @@ const SECTION_RENDERERS = [
   renderReceiptStatement,
   renderItemTable,
   renderTotals,
-  renderFacts,
+  renderPaymentAndJobDetails,
   renderPaymentRequest,
   renderNotes,
   renderSignatures,

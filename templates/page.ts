@@ -1,7 +1,7 @@
-import type { Presentation } from '@/domain/document';
-import { PAGE_WIDTH_PIXELS } from '@/domain/page';
-import type { Issuer, Party } from '@/domain/party';
-import { findTaxIdName, formatBrazilianTaxId, removeTaxIdLabel } from '@/domain/taxId';
+import type { Presentation } from '@/domain/documents/document';
+import { PAGE_WIDTH_PIXELS } from '@/domain/pageGeometry';
+import type { Issuer, Party } from '@/domain/parties/party';
+import { findTaxIdName, formatBrazilianTaxId, removeTaxIdLabel } from '@/domain/parties/taxId';
 import { formatAddressLine } from '@/i18n/address';
 
 import { html, markAsTrusted, renderImage, type Html, type HtmlValue } from './html';

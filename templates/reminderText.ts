@@ -1,5 +1,5 @@
-import type { PrintableDocument } from '@/domain/document';
-import { buildPaymentRequest } from '@/domain/paymentRequest';
+import type { PrintableDocument } from '@/domain/documents/document';
+import { buildPaymentRequest } from '@/domain/payments/paymentRequest';
 import { reminderMessages } from '@/i18n/messages/reminder';
 
 import { createRenderContext } from './renderContext';

@@ -1,8 +1,8 @@
 import { unparse } from 'papaparse';
 
-import { formatNumberInput, getMoneyRule } from '@/domain/numberInput';
+import { getStatusLabel } from '@/domain/documents/status';
+import { formatNumberInput, getMoneyRule } from '@/domain/forms/numberInput';
 import { isTaxedSale, type Report, type ReportEntry } from '@/domain/report';
-import { getStatusLabel } from '@/domain/status';
 import { reportMessages } from '@/i18n/messages/report';
 import { getStatusName } from '@/i18n/statusName';
 
@@ -23,7 +23,7 @@ export function renderReportCsv({ entries, presentation, createdDate }: Report):
 
   const columns: [heading: string, getCell: (entry: ReportEntry) => string | null][] = [
     [messages.type, (entry) => terms.types[entry.type]],
-    [messages.number, (entry) => protectIdentifier(entry.number)],
+    [messages.number, (entry) => escapeNumericText(entry.number)],
     [
       terms.status,
       (entry) => getStatusName(getStatusLabel(entry, entry.balanceCents, createdDate), entry.type, language),
@@ -32,7 +32,7 @@ export function renderReportCsv({ entries, presentation, createdDate }: Report):
     [terms.dueDate, (entry) => entry.dueDate],
     [terms.paidDate, (entry) => entry.paidDate],
     [terms.client, (entry) => entry.clientName],
-    [terms.taxId, (entry) => protectIdentifier(entry.clientTaxId)],
+    [terms.taxId, (entry) => escapeNumericText(entry.clientTaxId)],
     [messages.currency, (entry) => entry.currency],
     [
       messages.net,
@@ -46,7 +46,7 @@ export function renderReportCsv({ entries, presentation, createdDate }: Report):
       (entry) => (entry.type === 'invoice' ? formatAmount(entry.balanceCents, entry.currency) : null),
     ],
     [terms.paymentMethod, (entry) => entry.paymentMethod && terms.paymentMethods[entry.paymentMethod]],
-    [pdfMessages.refersTo, (entry) => protectIdentifier(entry.sourceDocumentNumber ?? '')],
+    [pdfMessages.refersTo, (entry) => escapeNumericText(entry.sourceDocumentNumber ?? '')],
   ];
 
   const rows = [
@@ -60,6 +60,6 @@ export function renderReportCsv({ entries, presentation, createdDate }: Report):
 }
 
 /** A spreadsheet would read 01234567890 as a number and 2027-0003 as a date; the apostrophe keeps them text. */
-function protectIdentifier(identifier: string): string {
+function escapeNumericText(identifier: string): string {
   return /^\d+([-/.E]\d+)?$/i.test(identifier) ? `'${identifier}` : identifier;
 }

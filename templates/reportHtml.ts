@@ -1,6 +1,6 @@
-import type { DocumentType } from '@/domain/document';
-import { FIGURES } from '@/domain/documentFilter';
-import { sumCents } from '@/domain/money';
+import type { DocumentType } from '@/domain/documents/document';
+import { FIGURES } from '@/domain/documents/documentFilter';
+import { sumCents } from '@/domain/money/money';
 import { isTaxedSale, type CurrencyFigures, type Report, type ReportEntry } from '@/domain/report';
 import { PAYMENT_METHODS } from '@/domain/settings';
 import { reportMessages } from '@/i18n/messages/report';

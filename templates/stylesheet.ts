@@ -1,4 +1,4 @@
-import { CONTENT_WIDTH_PIXELS, PAGE_MARGIN_PIXELS } from '@/domain/page';
+import { CONTENT_WIDTH_PIXELS, PAGE_MARGIN_PIXELS } from '@/domain/pageGeometry';
 import type { DocumentStyle, StyleName } from '@/domain/settings';
 import { PAPER_COLORS } from '@/theme/colors';
 
@@ -48,7 +48,7 @@ td { border-bottom: 1px solid var(--rule); }
 .totals .total { margin-top: 4px; padding-top: 8px; border-top: 1px solid var(--accent); font-size: 16px; font-weight: 700; }
 .totals .total:first-child { margin-top: 0; border-top: none; }
 
-.facts { display: flex; flex-wrap: wrap; gap: 14px 44px; padding-top: 16px; border-top: 1px solid var(--rule); }
+.details { display: flex; flex-wrap: wrap; gap: 14px 44px; padding-top: 16px; border-top: 1px solid var(--rule); }
 .payment { display: flex; align-items: center; gap: 14px; padding: 14px 18px; border: 1px solid var(--rule); border-radius: 10px; }
 .payment-request { break-inside: avoid; }
 .payment svg { flex: none; width: 140px; height: 140px; margin: -6px 0 -6px -10px; shape-rendering: crispEdges; }
@@ -84,7 +84,7 @@ header, header h1, header .muted { color: var(--paper); }
 th { border-bottom: none; background: var(--tint); }
 th:first-child, td:first-child { padding-left: 24px; }
 th:last-child, td:last-child { padding-right: 24px; }
-.totals p, .notes, .statement, .facts { padding-right: 24px; padding-left: 24px; }
+.totals p, .notes, .statement, .details { padding-right: 24px; padding-left: 24px; }
 .totals { min-width: 330px; }
 .totals .total { padding: 9px 24px; border-top: none; border-radius: 4px; background: var(--accent); color: var(--paper); }
 .payment, .photo { border-radius: 4px; }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod/v3';
 
 import { EditorScreen } from '@/components/editor/EditorScreen';
-import { DOCUMENT_TYPES } from '@/domain/document';
+import { DOCUMENT_TYPES } from '@/domain/documents/document';
 
 const paramsSchema = z.object({
   documentId: z.string().optional(),

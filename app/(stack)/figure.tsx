@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { z } from 'zod/v3';
 
 import { FigureScreen } from '@/components/documents/FigureScreen';
-import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
-import { FIGURES } from '@/domain/documentFilter';
+import { MissingRecordScreen } from '@/components/ui/screens/MissingRecordScreen';
+import { FIGURES } from '@/domain/documents/documentFilter';
 import { calendarDateSchema, currencySchema, idSchema } from '@/domain/fieldSchemas';
 
 const paramsSchema = z

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/cards/ListRow';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenBody } from '@/components/ui/ScreenBody';
-import { StackHeader } from '@/components/ui/StackHeader';
+import { Screen } from '@/components/ui/screens/Screen';
+import { ScreenBody } from '@/components/ui/screens/ScreenBody';
+import { StackHeader } from '@/components/ui/screens/StackHeader';
 import { useFormatter, useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { formatCalendarDate } from '@/domain/calendarDate';
+import { convertTimestampToDate } from '@/domain/calendarDate';
 import { useProgress } from '@/hooks/backup/useProgress';
-import { useAction, useErrorReporter } from '@/hooks/useAction';
-import { useQuery } from '@/hooks/useQuery';
-import { useBackupStatus } from '@/hooks/useStoredData';
+import { useQuery } from '@/hooks/queries/useQuery';
+import { useBackupStatus } from '@/hooks/queries/useStoredData';
+import { useAction } from '@/hooks/useAction';
+import { useErrorReporter } from '@/hooks/useErrorReporter';
 import { backupMessages } from '@/i18n/messages/backup';
 import { confirmBackupSaved } from '@/operations/backup/backupStatus';
 import { countStoredRecords, exportBackup } from '@/operations/backup/exportBackup';
@@ -67,7 +68,7 @@ export function BackupScreen(): ReactElement {
               <ListRow
                 title={messages.lastBackup}
                 isTitleBold
-                value={lastBackupAt ? formatDate(formatCalendarDate(new Date(lastBackupAt))) : messages.never}
+                value={lastBackupAt ? formatDate(convertTimestampToDate(lastBackupAt)) : messages.never}
               />
             </RecordCountCard>
           </EmptyState>

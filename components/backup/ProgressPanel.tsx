@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { ScreenBody } from '@/components/ui/ScreenBody';
+import { ScreenBody } from '@/components/ui/screens/ScreenBody';
 import { useMessages } from '@/context/locale';
 import { backupMessages } from '@/i18n/messages/backup';
 import { commonMessages } from '@/i18n/messages/common';

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
+import { Card } from '@/components/ui/cards/Card';
+import { ListRow } from '@/components/ui/cards/ListRow';
 import { useFormatter, useMessages } from '@/context/locale';
 import type { BackupHeader } from '@/domain/backup/backupFormat';
 import { backupMessages } from '@/i18n/messages/backup';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/cards/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { ScreenBody } from '@/components/ui/ScreenBody';
+import { ScreenBody } from '@/components/ui/screens/ScreenBody';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useFormatter, useMessages } from '@/context/locale';
 import type { BackupHeader } from '@/domain/backup/backupFormat';
-import { formatCalendarDate } from '@/domain/calendarDate';
-import { useQuery } from '@/hooks/useQuery';
-import { useProfile } from '@/hooks/useStoredData';
+import { convertTimestampToDate } from '@/domain/calendarDate';
+import { useQuery } from '@/hooks/queries/useQuery';
+import { useProfile } from '@/hooks/queries/useStoredData';
 import { backupMessages } from '@/i18n/messages/backup';
 import { countStoredRecords } from '@/operations/backup/exportBackup';
 
@@ -36,7 +36,7 @@ export function RestoreReview({
         <ListRow
           title={header.profile.name || messages.backup}
           isTitleBold
-          value={formatDate(formatCalendarDate(new Date(header.exportedAt)))}
+          value={formatDate(convertTimestampToDate(header.exportedAt))}
         />
       </RecordCountCard>
       {hasStoredData && (

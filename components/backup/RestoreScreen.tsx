@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenBody } from '@/components/ui/ScreenBody';
-import { StackHeader } from '@/components/ui/StackHeader';
+import { Screen } from '@/components/ui/screens/Screen';
+import { ScreenBody } from '@/components/ui/screens/ScreenBody';
+import { StackHeader } from '@/components/ui/screens/StackHeader';
 import { useErrorText, useMessages } from '@/context/locale';
 import { BackupRecordError } from '@/domain/backup/backupFormat';
 import { getErrorCode } from '@/domain/errors';
@@ -79,7 +79,7 @@ function RestoreRejection({ error }: { error: unknown }): ReactElement {
         <Notice
           tone="danger"
           icon="document-outline"
-          text={`${messages.sections[error.section]} · ${error.recordLabel}: ${messages.problems[error.problem]}.`}
+          text={`${messages.sections[error.section]} · ${error.recordLabel}: ${messages.violations[error.violation]}.`}
         />
       )}
     </EmptyState>

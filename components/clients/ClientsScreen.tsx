@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { FloatingButton } from '@/components/ui/FloatingButton';
-import { Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/screens/Screen';
+import { TabHeader } from '@/components/ui/screens/TabHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { TabHeader } from '@/components/ui/TabHeader';
 import { useMessages } from '@/context/locale';
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery } from '@/hooks/queries/useQuery';
 import { clientMessages } from '@/i18n/messages/clients';
 import { commonMessages } from '@/i18n/messages/common';
 import type { Services } from '@/operations/services';

@@ -1,14 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { CardList } from '@/components/ui/CardList';
+import { CardList } from '@/components/ui/cards/CardList';
+import { ListRow } from '@/components/ui/cards/ListRow';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/ui/fields/SearchField';
 import { NoResults } from '@/components/ui/NoResults';
-import { SearchField } from '@/components/ui/SearchField';
 import { useMessages } from '@/context/locale';
-import type { Client } from '@/domain/party';
-import { useClientPages } from '@/hooks/usePagedLists';
+import type { Client } from '@/domain/parties/party';
+import { useClientPages } from '@/hooks/queries/usePagedLists';
 import { clientMessages } from '@/i18n/messages/clients';
 
 interface SearchableClientListProps {

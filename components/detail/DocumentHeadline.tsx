@@ -8,15 +8,15 @@ import { Caption } from '@/components/ui/Caption';
 import { Text } from '@/components/ui/Text';
 import { useLocale, useMessages } from '@/context/locale';
 import { countDaysBetween } from '@/domain/calendarDate';
-import type { DocumentRecord } from '@/domain/document';
-import { getStatusLabel, isActive } from '@/domain/status';
+import type { DocumentRecord } from '@/domain/documents/document';
+import { getStatusLabel, isActive } from '@/domain/documents/status';
 import { useToday } from '@/hooks/useToday';
 import { detailMessages } from '@/i18n/messages/detail';
 import { documentListMessages } from '@/i18n/messages/documents';
 import { termMessages } from '@/i18n/messages/terms';
 import { getStatusName } from '@/i18n/statusName';
 import type { DocumentDetail } from '@/operations/documents/readDocument';
-import { STATUS_TONES } from '@/theme/icons';
+import { STATUS_TONES } from '@/theme/tones';
 
 interface DocumentHeadlineProps {
   detail: DocumentDetail;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useMessages } from '@/context/locale';
-import { usePlatformViews } from '@/context/services';
-import type { PrintableDocument } from '@/domain/document';
+import { usePlatformViews } from '@/context/platformViews';
+import type { PrintableDocument } from '@/domain/documents/document';
 import { useDocumentHtml } from '@/hooks/detail/useDocumentHtml';
 import { detailMessages } from '@/i18n/messages/detail';
 import { PAPER_COLORS } from '@/theme/colors';

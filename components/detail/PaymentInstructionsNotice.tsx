@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { MenuCard } from '@/components/ui/MenuCard';
+import { MenuCard } from '@/components/ui/cards/MenuCard';
 import { Notice } from '@/components/ui/Notice';
 import { useMessages } from '@/context/locale';
-import { buildPaymentRequest } from '@/domain/paymentRequest';
-import { useSettings } from '@/hooks/useStoredData';
+import { buildPaymentRequest } from '@/domain/payments/paymentRequest';
+import { useSettings } from '@/hooks/queries/useStoredData';
 import { paymentMessages } from '@/i18n/messages/payment';
 import type { DocumentDetail } from '@/operations/documents/readDocument';
 

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { Amount } from '@/components/ui/Amount';
 import { Caption } from '@/components/ui/Caption';
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/cards/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useMessages } from '@/context/locale';
-import { scaleHalfUp } from '@/domain/money';
+import { scaleHalfUp } from '@/domain/money/money';
 import { paymentMessages } from '@/i18n/messages/payment';
 import type { DocumentDetail } from '@/operations/documents/readDocument';
 

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { useMessages } from '@/context/locale';
-import type { PrintableDocument } from '@/domain/document';
+import type { PrintableDocument } from '@/domain/documents/document';
 import { detailMessages } from '@/i18n/messages/detail';
 import { SHADOWS } from '@/theme/colors';
 

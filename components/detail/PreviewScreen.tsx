@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
-import { Screen } from '@/components/ui/Screen';
-import { StackHeader } from '@/components/ui/StackHeader';
+import { MissingRecordScreen } from '@/components/ui/screens/MissingRecordScreen';
+import { Screen } from '@/components/ui/screens/Screen';
+import { StackHeader } from '@/components/ui/screens/StackHeader';
 import { useMessages } from '@/context/locale';
-import { useDocumentDetail } from '@/hooks/useStoredData';
+import { useDocumentDetail } from '@/hooks/queries/useStoredData';
 import { detailMessages } from '@/i18n/messages/detail';
 
 import { DocumentPreview } from './DocumentPreview';

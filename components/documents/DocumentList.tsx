@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { CardList } from '@/components/ui/CardList';
+import { CardList } from '@/components/ui/cards/CardList';
 import { useFormatter } from '@/context/locale';
 import { getMonthStart } from '@/domain/calendarDate';
-import type { DocumentFilter } from '@/domain/documentFilter';
-import { useDocumentPages } from '@/hooks/usePagedLists';
+import type { DocumentFilter } from '@/domain/documents/documentFilter';
+import { useDocumentPages } from '@/hooks/queries/usePagedLists';
 import { capitalizeText } from '@/i18n/formatter';
 
 import { DocumentRow, type DocumentRowOptions } from './DocumentRow';

@@ -7,14 +7,15 @@ import { Caption } from '@/components/ui/Caption';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useFormatter, useLocale, useMessages } from '@/context/locale';
-import type { DocumentListEntry } from '@/domain/documentFilter';
-import { getStatusLabel } from '@/domain/status';
+import type { DocumentListEntry } from '@/domain/documents/documentFilter';
+import { getStatusLabel } from '@/domain/documents/status';
 import { openDocument } from '@/hooks/navigation';
 import { useToday } from '@/hooks/useToday';
 import { documentListMessages } from '@/i18n/messages/documents';
 import { termMessages } from '@/i18n/messages/terms';
 import { getStatusName } from '@/i18n/statusName';
-import { STATUS_TONES, TYPE_ICONS } from '@/theme/icons';
+import { TYPE_ICONS } from '@/theme/icons';
+import { STATUS_TONES } from '@/theme/tones';
 
 const MIN_WIDTH_FOR_TYPE_NAME = 375;
 

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Caption } from '@/components/ui/Caption';
 import { useFormatter, useMessages } from '@/context/locale';
 import { openFigure } from '@/hooks/navigation';
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery } from '@/hooks/queries/useQuery';
 import { documentListMessages } from '@/i18n/messages/documents';
 import { getReceivables } from '@/operations/summary';
 

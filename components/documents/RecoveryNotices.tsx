@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import type { EditorDraft } from '@/domain/editorDraft';
+import type { EditorDraft } from '@/domain/forms/editorDraft';
 import { openEditor } from '@/hooks/navigation';
+import { useQuery } from '@/hooks/queries/useQuery';
 import { useAction } from '@/hooks/useAction';
-import { askToDiscard } from '@/hooks/useLeaveGuard';
-import { useQuery } from '@/hooks/useQuery';
 import { commonMessages } from '@/i18n/messages/common';
 import { documentListMessages } from '@/i18n/messages/documents';
 import { termMessages } from '@/i18n/messages/terms';
-import { discardDraft } from '@/operations/documents/editorSession';
+import { discardEditorDraft } from '@/operations/documents/editorSession';
 import type { Services } from '@/operations/services';
+import { askToDiscard } from '@/store/dialogStore';
 
 const listRecoveredDrafts = ({ repository }: Services): EditorDraft[] => repository.listEditorDrafts();
 
@@ -22,8 +22,8 @@ export function RecoveryNotices(): ReactElement[] {
   const common = useMessages(commonMessages);
   const terms = useMessages(termMessages);
   const messages = useMessages(documentListMessages);
-  const discardWork = useAction(async (draft: EditorDraft) => {
-    if (await askToDiscard(common)) discardDraft(services, draft);
+  const discardChanges = useAction(async (draft: EditorDraft) => {
+    if (await askToDiscard(common)) discardEditorDraft(services, draft);
   });
 
   return useQuery(listRecoveredDrafts).map((draft) => (
@@ -33,7 +33,7 @@ export function RecoveryNotices(): ReactElement[] {
       icon="time-outline"
       text={messages.unsavedWork([terms.types[draft.type], draft.client?.name].filter(Boolean).join(' · '))}
       actions={[
-        { label: common.discard, onPress: () => discardWork.run(draft) },
+        { label: common.discard, onPress: () => discardChanges.run(draft) },
         { label: common.continue, onPress: () => openEditor({ documentId: draft.id }) },
       ]}
     />

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { PartyFields } from '@/components/party/PartyFields';
-import { Sheet } from '@/components/ui/Sheet';
-import { SheetForm } from '@/components/ui/SheetForm';
+import { Sheet } from '@/components/ui/sheets/Sheet';
+import { SheetForm } from '@/components/ui/sheets/SheetForm';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { extractParty, type Party } from '@/domain/party';
-import { clientFormSchema, type ClientFormValues } from '@/domain/partyForm';
+import { clientFormSchema, type ClientFormValues } from '@/domain/forms/partyForm';
+import { extractParty, type Party } from '@/domain/parties/party';
 import type { SheetController } from '@/hooks/useSheet';
 import { partyMessages } from '@/i18n/messages/party';
 import { termMessages } from '@/i18n/messages/terms';

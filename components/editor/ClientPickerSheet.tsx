@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { SearchableClientList } from '@/components/clients/SearchableClientList';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { useMessages } from '@/context/locale';
-import type { Client } from '@/domain/party';
+import type { Client } from '@/domain/parties/party';
 import type { SheetController } from '@/hooks/useSheet';
 import { editorMessages } from '@/i18n/messages/editor';
 

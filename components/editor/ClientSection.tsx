@@ -1,28 +1,34 @@
 import { memo, useCallback, useState, type ReactElement } from 'react';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/cards/Card';
+import { ListRow } from '@/components/ui/cards/ListRow';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { FieldError } from '@/components/ui/FieldError';
+import { FieldError } from '@/components/ui/fields/FieldError';
+import { TextField } from '@/components/ui/fields/TextField';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
-import { TextField } from '@/components/ui/TextField';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { createEmptyParty, extractParty, isAddressEmpty, type Client, type Party } from '@/domain/party';
+import {
+  createEmptyParty,
+  extractParty,
+  isAddressEmpty,
+  type Client,
+  type Party,
+} from '@/domain/parties/party';
 import { useDraftField, useEditorState } from '@/hooks/editor/useEditorState';
+import { useQuery } from '@/hooks/queries/useQuery';
+import { useProfile } from '@/hooks/queries/useStoredData';
 import { useContactPicker } from '@/hooks/usePickers';
-import { useQuery } from '@/hooks/useQuery';
 import { useSheet } from '@/hooks/useSheet';
-import { useProfile } from '@/hooks/useStoredData';
 import { commonMessages } from '@/i18n/messages/common';
 import { editorMessages } from '@/i18n/messages/editor';
 import { termMessages } from '@/i18n/messages/terms';
 import { findMatchingClient, listClientSuggestions } from '@/operations/clients';
 import type { Services } from '@/operations/services';
-import { isEditingDraft } from '@/store/editorStore';
+import { hasDraftStatus } from '@/store/editorStore';
 import { showError } from '@/store/toastStore';
 
 import { ClientDetailsSheet } from './ClientDetailsSheet';
@@ -46,7 +52,7 @@ export const ClientSection = memo(function ClientSection(): ReactElement {
   );
   const printedClient = matchingClient ?? client;
   // A sent document prints its snapshot, which new details would not reach.
-  const isDraft = useEditorState(isEditingDraft);
+  const isDraft = useEditorState(hasDraftStatus);
   const canAddDetails =
     isDraft && name !== '' && printedClient?.taxId === '' && isAddressEmpty(printedClient.address);
 

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 
-import { DateField } from '@/components/ui/DateField';
-import { FieldRow } from '@/components/ui/FieldRow';
+import { DateField } from '@/components/ui/fields/DateField';
+import { FieldRow } from '@/components/ui/fields/FieldRow';
 import { useMessages } from '@/context/locale';
-import { moveIssueDate } from '@/domain/editorDraft';
+import { moveIssueDate } from '@/domain/forms/editorDraft';
 import { useDraftField, useEditorState, useEditorStore } from '@/hooks/editor/useEditorState';
 import { termMessages } from '@/i18n/messages/terms';
 

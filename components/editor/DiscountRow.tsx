@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AmountRow } from '@/components/ui/AmountRow';
-import { FieldRow } from '@/components/ui/FieldRow';
-import { ListRow } from '@/components/ui/ListRow';
-import { NumberField } from '@/components/ui/NumberField';
+import { AmountRow } from '@/components/ui/cards/AmountRow';
+import { ListRow } from '@/components/ui/cards/ListRow';
+import { FieldRow } from '@/components/ui/fields/FieldRow';
+import { NumberField } from '@/components/ui/fields/NumberField';
+import { SelectField } from '@/components/ui/fields/SelectField';
 import { listOptions } from '@/components/ui/options';
-import { SelectField } from '@/components/ui/SelectField';
 import { useMessages } from '@/context/locale';
-import { DISCOUNT_TYPES } from '@/domain/document';
-import { getDiscountRule } from '@/domain/editorDraft';
-import type { Totals } from '@/domain/totals';
+import { DISCOUNT_TYPES } from '@/domain/documents/document';
+import type { Totals } from '@/domain/documents/totals';
+import { getDiscountRule } from '@/domain/forms/editorDraft';
 import { useDraftField, useDraftMoneyFormat, useEditorState } from '@/hooks/editor/useEditorState';
 import { editorMessages } from '@/i18n/messages/editor';
 import { termMessages } from '@/i18n/messages/terms';

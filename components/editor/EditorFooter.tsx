@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
-import { FieldError } from '@/components/ui/FieldError';
+import { FieldError } from '@/components/ui/fields/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useFormatter, useMessages } from '@/context/locale';
@@ -15,7 +15,7 @@ import { commonMessages } from '@/i18n/messages/common';
 import { editorMessages } from '@/i18n/messages/editor';
 import { termMessages } from '@/i18n/messages/terms';
 import { showMenu } from '@/store/dialogStore';
-import { isEditingDraft, selectSignatureWarning } from '@/store/editorStore';
+import { hasDraftStatus, selectSignatureWarning } from '@/store/editorStore';
 
 export function EditorFooter({ onSave }: { onSave: (option: SaveOption) => void }): ReactElement {
   const common = useMessages(commonMessages);
@@ -24,7 +24,7 @@ export function EditorFooter({ onSave }: { onSave: (option: SaveOption) => void 
   const { formatMoney } = useFormatter();
   const [currency] = useDraftField('currency');
   const { totalCents } = useEditorState((state) => state.totals);
-  const isDraft = useEditorState(isEditingDraft);
+  const isDraft = useEditorState(hasDraftStatus);
   // A simple receipt shows this error at its amount field.
   const errorCode = useEditorState(({ draft, errors }) => (draft.isSimpleReceipt ? undefined : errors.total));
   const warningKey = useEditorState(selectSignatureWarning);

@@ -2,19 +2,19 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PaymentMethodField } from '@/components/payments/PaymentMethodField';
-import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenBody } from '@/components/ui/ScreenBody';
+import { MissingRecordScreen } from '@/components/ui/screens/MissingRecordScreen';
+import { Screen } from '@/components/ui/screens/Screen';
+import { ScreenBody } from '@/components/ui/screens/ScreenBody';
+import { StackHeader } from '@/components/ui/screens/StackHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { StackHeader } from '@/components/ui/StackHeader';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import type { DocumentField } from '@/domain/documentInput';
+import type { DocumentField } from '@/domain/documents/documentInput';
 import { useEditorExit } from '@/hooks/editor/useEditorExit';
 import { useEditorRecovery } from '@/hooks/editor/useEditorRecovery';
 import { EditorStoreContext, useDraftField, useEditorState } from '@/hooks/editor/useEditorState';
 import { useFieldScrolling } from '@/hooks/editor/useFieldScrolling';
-import { useNextNumber } from '@/hooks/useStoredData';
+import { useNextNumber } from '@/hooks/queries/useStoredData';
 import { editorMessages } from '@/i18n/messages/editor';
 import { termMessages } from '@/i18n/messages/terms';
 import { loadEditorSession, type EditorTarget } from '@/operations/documents/editorSession';
@@ -24,7 +24,7 @@ import { ClientSection } from './ClientSection';
 import { DateSection } from './DateSection';
 import { EditorFooter } from './EditorFooter';
 import { ItemSection } from './ItemSection';
-import { OpenInvoiceOffers } from './OpenInvoiceOffers';
+import { OpenInvoiceNotices } from './OpenInvoiceNotices';
 import { OptionalSections } from './OptionalSections';
 import { SimpleReceiptSection } from './SimpleReceiptSection';
 import { TotalsSection } from './TotalsSection';
@@ -58,7 +58,7 @@ function EditorForm({ isFromDetail }: { isFromDetail: boolean }): ReactElement {
   const storedNumber = useEditorState((state) => state.storedDocument?.number);
   const nextNumber = useNextNumber(type);
   const { scrollRef, contentRef, registerSection, scrollToField } = useFieldScrolling();
-  const { saveDraft, replaceWithDocument } = useEditorExit({ isFromDetail, onInvalidField: scrollToField });
+  const { saveAndExit, replaceWithDocument } = useEditorExit({ isFromDetail, onInvalidField: scrollToField });
   useEditorRecovery();
 
   const renderSection = (fields: DocumentField[], content: ReactNode): ReactElement => (
@@ -78,9 +78,15 @@ function EditorForm({ isFromDetail }: { isFromDetail: boolean }): ReactElement {
         title={storedNumber ? messages.editTitle[type] : terms.newDocument[type]}
         subtitle={storedNumber ?? nextNumber}
       />
-      <ScreenBody scrollRef={scrollRef} contentRef={contentRef} footer={<EditorFooter onSave={saveDraft} />}>
+      <ScreenBody
+        scrollRef={scrollRef}
+        contentRef={contentRef}
+        footer={<EditorFooter onSave={saveAndExit} />}
+      >
         {renderSection(['client'], <ClientSection />)}
-        {type === 'receipt' && !storedNumber && <OpenInvoiceOffers onPaymentRecorded={replaceWithDocument} />}
+        {type === 'receipt' && !storedNumber && (
+          <OpenInvoiceNotices onPaymentRecorded={replaceWithDocument} />
+        )}
         {renderSection(['issueDate', 'validUntil', 'dueDate'], <DateSection />)}
         {type === 'receipt' && (
           <SegmentedControl options={modeOptions} value={isSimpleReceipt} onChange={setIsSimpleReceipt} />

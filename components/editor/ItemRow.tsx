@@ -7,8 +7,8 @@ import { Caption } from '@/components/ui/Caption';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormatter, useMessages } from '@/context/locale';
-import type { EditorItem } from '@/domain/editorDraft';
-import { calculateLineTotal } from '@/domain/money';
+import type { EditorItem } from '@/domain/forms/editorDraft';
+import { calculateLineTotal } from '@/domain/money/money';
 import { editorMessages } from '@/i18n/messages/editor';
 import { SHADOWS } from '@/theme/colors';
 
@@ -48,7 +48,7 @@ export const ItemRow = memo(function ItemRow({
 
   const dragGesture = useMemo(() => {
     const getTargetIndex = (offset: number): number => index + Math.round(offset / rowHeight);
-    // The short distance lets the handle win against the scroll view.
+    // With this minDistance the pan activates before the scroll view does.
     return Gesture.Pan()
       .runOnJS(true)
       .minDistance(1)

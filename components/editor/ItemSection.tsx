@@ -1,14 +1,14 @@
 import { memo, useCallback, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { FieldError } from '@/components/ui/FieldError';
+import { Card } from '@/components/ui/cards/Card';
+import { ListRow } from '@/components/ui/cards/ListRow';
+import { FieldError } from '@/components/ui/fields/FieldError';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useMessages } from '@/context/locale';
-import { hasUnfinishedItem, type EditorItem } from '@/domain/editorDraft';
-import { createItemForm } from '@/domain/itemForm';
+import { hasUnfinishedItem, type EditorItem } from '@/domain/forms/editorDraft';
+import { createItemForm } from '@/domain/forms/itemForm';
 import { useEditorState, useEditorStore } from '@/hooks/editor/useEditorState';
 import { useNewItemStarter } from '@/hooks/editor/useItemForm';
 import { useSheet } from '@/hooks/useSheet';

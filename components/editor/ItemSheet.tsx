@@ -3,16 +3,16 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { useMessages } from '@/context/locale';
-import { hasUnfinishedItem } from '@/domain/editorDraft';
-import { CLOSED_ITEM_FORM, isItemFormBlank, parseItemForm } from '@/domain/itemForm';
+import { hasUnfinishedItem } from '@/domain/forms/editorDraft';
+import { CLOSED_ITEM_FORM, isItemFormBlank, parseItemForm } from '@/domain/forms/itemForm';
 import { useDraftField, useEditorState, useEditorStore } from '@/hooks/editor/useEditorState';
 import { useNewItemStarter } from '@/hooks/editor/useItemForm';
-import { askToDiscard } from '@/hooks/useLeaveGuard';
 import type { SheetController } from '@/hooks/useSheet';
 import { commonMessages } from '@/i18n/messages/common';
 import { editorMessages } from '@/i18n/messages/editor';
+import { askToDiscard } from '@/store/dialogStore';
 
 import { ItemFields } from './ItemFields';
 

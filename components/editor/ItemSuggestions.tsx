@@ -1,12 +1,12 @@
 import { memo, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 
 import { PriceListRow } from '@/components/items/PriceListRow';
-import { Card } from '@/components/ui/Card';
-import { formatNumberInput, getMoneyRule } from '@/domain/numberInput';
+import { Card } from '@/components/ui/cards/Card';
+import { formatNumberInput, getMoneyRule } from '@/domain/forms/numberInput';
 import type { PriceListEntry } from '@/domain/priceList';
 import { useDraftMoneyFormat } from '@/hooks/editor/useEditorState';
 import { useItemFormField, useItemFormUpdater } from '@/hooks/editor/useItemForm';
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery } from '@/hooks/queries/useQuery';
 import { listItemSuggestions } from '@/operations/priceList';
 import type { Services } from '@/operations/services';
 

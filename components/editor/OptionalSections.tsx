@@ -1,14 +1,14 @@
 import { memo, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/cards/Card';
+import { ListRow } from '@/components/ui/cards/ListRow';
+import { TextField } from '@/components/ui/fields/TextField';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
-import { TextField } from '@/components/ui/TextField';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
 import { usePalette } from '@/context/theme';
-import { createJobDetails } from '@/domain/documentContent';
+import { createJobDetails } from '@/domain/documents/documentContent';
 import { useDraftField, useEditorState } from '@/hooks/editor/useEditorState';
 import { usePhotoPicker } from '@/hooks/editor/usePhotoPicker';
 import { commonMessages } from '@/i18n/messages/common';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TextField } from '@/components/ui/fields/TextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { StoredImage } from '@/components/ui/StoredImage';
-import { TextField } from '@/components/ui/TextField';
 import { useMessages } from '@/context/locale';
 import { useDraftField } from '@/hooks/editor/useEditorState';
 import { editorMessages } from '@/i18n/messages/editor';

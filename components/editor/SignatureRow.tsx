@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 
+import { ListRow } from '@/components/ui/cards/ListRow';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { StoredImage } from '@/components/ui/StoredImage';
 import { useMessages } from '@/context/locale';
 import { useDraftField, useEditorState, useEditorStore } from '@/hooks/editor/useEditorState';

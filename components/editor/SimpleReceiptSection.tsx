@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { NumberField } from '@/components/ui/NumberField';
-import { TextField } from '@/components/ui/TextField';
+import { NumberField } from '@/components/ui/fields/NumberField';
+import { TextField } from '@/components/ui/fields/TextField';
 import { useFormatter, useMessages } from '@/context/locale';
-import { getMoneyRule } from '@/domain/numberInput';
+import { getMoneyRule } from '@/domain/forms/numberInput';
 import { useDraftField, useDraftMoneyFormat, useEditorState } from '@/hooks/editor/useEditorState';
 import { editorMessages } from '@/i18n/messages/editor';
 import { termMessages } from '@/i18n/messages/terms';

@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { EditorItem } from '@/domain/editorDraft';
+import type { EditorItem } from '@/domain/forms/editorDraft';
 import { useDraftField, useEditorState } from '@/hooks/editor/useEditorState';
 import { useVisibleRowRange } from '@/hooks/useVisibleRowRange';
 

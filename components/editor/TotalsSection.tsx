@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 
-import { AmountRow } from '@/components/ui/AmountRow';
-import { Card } from '@/components/ui/Card';
-import { OptionRow } from '@/components/ui/OptionRow';
+import { AmountRow } from '@/components/ui/cards/AmountRow';
+import { Card } from '@/components/ui/cards/Card';
+import { OptionRow } from '@/components/ui/cards/OptionRow';
 import { useFormatter, useMessages } from '@/context/locale';
 import { useDraftField, useEditorState } from '@/hooks/editor/useEditorState';
 import { pricingMessages } from '@/i18n/messages/pricing';

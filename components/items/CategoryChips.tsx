@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { useMessages } from '@/context/locale';
-import { ITEM_CATEGORIES, type ItemCategory } from '@/domain/document';
+import { ITEM_CATEGORIES, type ItemCategory } from '@/domain/documents/document';
 import { termMessages } from '@/i18n/messages/terms';
 
 interface CategoryChipsProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { ListRow } from '@/components/ui/cards/ListRow';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/context/locale';
 import type { PriceListEntry } from '@/domain/priceList';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { SelectField } from '@/components/ui/SelectField';
+import { SelectField } from '@/components/ui/fields/SelectField';
 import { useFormatter, useMessages } from '@/context/locale';
 import { extractTaxRate, type TaxRate } from '@/domain/settings';
-import { useSettings } from '@/hooks/useStoredData';
+import { useSettings } from '@/hooks/queries/useStoredData';
 import { editorMessages } from '@/i18n/messages/editor';
 import { termMessages } from '@/i18n/messages/terms';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SelectField } from '@/components/ui/SelectField';
+import { SelectField } from '@/components/ui/fields/SelectField';
 import { useMessages } from '@/context/locale';
 import { editorMessages } from '@/i18n/messages/editor';
 

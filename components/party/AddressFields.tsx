@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
-import { FieldRow } from '@/components/ui/FieldRow';
+import { Card } from '@/components/ui/cards/Card';
+import { ListRow } from '@/components/ui/cards/ListRow';
+import { FieldRow } from '@/components/ui/fields/FieldRow';
+import { PressableField } from '@/components/ui/fields/PressableField';
+import { TextField, type TextFieldProps } from '@/components/ui/fields/TextField';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
-import { PressableField } from '@/components/ui/PressableField';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { SearchableOptionSheet } from '@/components/ui/sheets/SearchableOptionSheet';
 import { useLocale, useMessages } from '@/context/locale';
-import { COUNTRY_CODES, getCountryName } from '@/domain/country';
-import { isAddressEmpty, type Address } from '@/domain/party';
+import { COUNTRY_CODES, getCountryName } from '@/domain/parties/country';
+import { isAddressEmpty, type Address } from '@/domain/parties/party';
 import { useSheet } from '@/hooks/useSheet';
 import { commonMessages } from '@/i18n/messages/common';
 import { partyMessages } from '@/i18n/messages/party';
@@ -78,7 +78,7 @@ export function AddressFields({ title, address, onChange }: AddressFieldsProps):
           onPress={countrySheet.open}
         />
       </FieldRow>
-      <ChoiceSheet
+      <SearchableOptionSheet
         sheet={countrySheet}
         title={messages.country}
         listChoices={() => COUNTRY_CODES.map((id) => ({ id, title: getCountryName(id, language) }))}

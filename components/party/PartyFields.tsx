@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { FieldRow } from '@/components/ui/FieldRow';
-import { FormField } from '@/components/ui/FormField';
+import { FieldRow } from '@/components/ui/fields/FieldRow';
+import { FormField } from '@/components/ui/fields/FormField';
 import { useMessages } from '@/context/locale';
-import type { Party } from '@/domain/party';
-import { needsCheckDigitHint } from '@/domain/taxId';
+import type { Party } from '@/domain/parties/party';
+import { needsCheckDigitHint } from '@/domain/parties/taxId';
 import { partyMessages } from '@/i18n/messages/party';
 import { termMessages } from '@/i18n/messages/terms';
 

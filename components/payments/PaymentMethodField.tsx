@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { SelectField } from '@/components/ui/fields/SelectField';
 import { listOptions } from '@/components/ui/options';
-import { SelectField } from '@/components/ui/SelectField';
 import { useMessages } from '@/context/locale';
 import { PAYMENT_METHODS, type PaymentMethod } from '@/domain/settings';
 import { termMessages } from '@/i18n/messages/terms';

@@ -2,19 +2,19 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
-import { AmountRow } from '@/components/ui/AmountRow';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { DateField } from '@/components/ui/DateField';
-import { FieldRow } from '@/components/ui/FieldRow';
-import { FormField } from '@/components/ui/FormField';
+import { AmountRow } from '@/components/ui/cards/AmountRow';
+import { Card } from '@/components/ui/cards/Card';
+import { DateField } from '@/components/ui/fields/DateField';
+import { FieldRow } from '@/components/ui/fields/FieldRow';
+import { FormField } from '@/components/ui/fields/FormField';
 import { Hint } from '@/components/ui/Hint';
 import { listOptions } from '@/components/ui/options';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { useLocale, useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { formatNumberInput, getMoneyRule, getNumberRule } from '@/domain/numberInput';
+import { formatNumberInput, getMoneyRule, getNumberRule } from '@/domain/forms/numberInput';
 import {
   createPaymentFormSchema,
   parsePaymentAmount,
@@ -22,11 +22,11 @@ import {
   type PayableDocument,
   type PaymentFormValues,
   type PaymentInput,
-} from '@/domain/paymentForm';
+} from '@/domain/forms/paymentForm';
 import type { PaymentMethod } from '@/domain/settings';
+import { useSettings } from '@/hooks/queries/useStoredData';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import type { SheetController } from '@/hooks/useSheet';
-import { useSettings } from '@/hooks/useStoredData';
 import { useToday } from '@/hooks/useToday';
 import { editorMessages } from '@/i18n/messages/editor';
 import { paymentMessages } from '@/i18n/messages/payment';
@@ -89,17 +89,17 @@ function PaymentForm({
     resolver: zodResolver(createPaymentFormSchema(document, decimalSeparator, today)),
     defaultValues: {
       unit: 'amount',
-      amount: formatNumberInput(request.amountCents ?? balanceCents, moneyRule),
-      percent: '',
+      amountText: formatNumberInput(request.amountCents ?? balanceCents, moneyRule),
+      percentText: '',
       paidDate: request.paidDate ?? today,
       paymentMethod: request.paymentMethod ?? lastPaymentMethod,
     },
   });
-  const [unit, amount, percent, paidDate, paymentMethod] = useWatch({
+  const [unit, amountText, percentText, paidDate, paymentMethod] = useWatch({
     control: form.control,
-    name: ['unit', 'amount', 'percent', 'paidDate', 'paymentMethod'],
+    name: ['unit', 'amountText', 'percentText', 'paidDate', 'paymentMethod'],
   });
-  const amountCents = parsePaymentAmount({ unit, amount, percent }, document, decimalSeparator).value;
+  const amountCents = parsePaymentAmount({ unit, amountText, percentText }, document, decimalSeparator).value;
 
   const submitForm = useFormSubmit(form, (payment) => {
     onRecorded(recordPayment(services, document.id, payment, request.extras));
@@ -114,11 +114,11 @@ function PaymentForm({
         onChange={(value) => form.setValue('unit', value)}
       />
       {unit === 'amount' && (
-        <FormField name="amount" label={terms.amountReceived} rule={moneyRule} returnKeyType="done" />
+        <FormField name="amountText" label={terms.amountReceived} rule={moneyRule} returnKeyType="done" />
       )}
       {unit === 'percent' && (
         <FormField
-          name="percent"
+          name="percentText"
           label={messages.percentOfTotal}
           rule={getNumberRule('percent', decimalSeparator)}
           autoFocus

@@ -4,11 +4,11 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { Button } from '@/components/ui/Button';
-import { FormField } from '@/components/ui/FormField';
+import { FormField } from '@/components/ui/fields/FormField';
 import { Text } from '@/components/ui/Text';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { businessNameSchema } from '@/domain/partyForm';
+import { businessNameSchema } from '@/domain/forms/partyForm';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { commonMessages } from '@/i18n/messages/common';
 import { partyMessages } from '@/i18n/messages/party';

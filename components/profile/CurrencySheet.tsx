@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
+import { SearchableOptionSheet } from '@/components/ui/sheets/SearchableOptionSheet';
 import { useLocale, useMessages } from '@/context/locale';
-import { CURRENCY_CODES, getCurrencyName } from '@/domain/currency';
+import { CURRENCY_CODES, getCurrencyName } from '@/domain/money/currency';
 import type { SheetController } from '@/hooks/useSheet';
 import { partyMessages } from '@/i18n/messages/party';
 
@@ -16,7 +16,7 @@ export function CurrencySheet({ sheet, currency, onSelect }: CurrencySheetProps)
   const messages = useMessages(partyMessages);
   const { language } = useLocale();
   return (
-    <ChoiceSheet
+    <SearchableOptionSheet
       sheet={sheet}
       title={messages.currency}
       listChoices={() =>

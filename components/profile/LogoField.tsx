@@ -9,9 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
 import { usePalette } from '@/context/theme';
+import { useLogoPicker } from '@/hooks/profile/useLogoPicker';
+import { useProfile } from '@/hooks/queries/useStoredData';
 import { useAction } from '@/hooks/useAction';
-import { useLogoPicker } from '@/hooks/useProfileForm';
-import { useProfile } from '@/hooks/useStoredData';
 import { partyMessages } from '@/i18n/messages/party';
 import { updateProfile } from '@/operations/profile';
 

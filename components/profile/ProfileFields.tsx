@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { PartyFields } from '@/components/party/PartyFields';
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/cards/Card';
+import { ListRow } from '@/components/ui/cards/ListRow';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { useMessages } from '@/context/locale';
-import type { ProfileFormValues } from '@/domain/partyForm';
+import type { ProfileFormValues } from '@/domain/forms/partyForm';
 import { useSheet } from '@/hooks/useSheet';
 import { partyMessages } from '@/i18n/messages/party';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { FormScreen } from '@/components/ui/FormScreen';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { useProfileForm } from '@/hooks/useProfileForm';
+import { useProfileForm } from '@/hooks/profile/useProfileForm';
 import { partyMessages } from '@/i18n/messages/party';
 import { updateProfile } from '@/operations/profile';
 

@@ -5,10 +5,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { IconSet } from '@/components/ui/Icon';
-import type { PlatformViews } from '@/context/platformViews';
-import { PlatformViewsContext, ServicesContext, useServices } from '@/context/services';
-import { useStartup } from '@/hooks/useStartup';
-import { useSettings } from '@/hooks/useStoredData';
+import { PlatformViewsContext, type PlatformViews } from '@/context/platformViews';
+import { ServicesContext, useServices } from '@/context/services';
+import { useSettings } from '@/hooks/queries/useStoredData';
+import { useStartup } from '@/hooks/root/useStartup';
 import type { PlatformServices } from '@/operations/services';
 import { FONT_FAMILIES } from '@/theme/typography';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
+import { FieldError } from '@/components/ui/fields/FieldError';
 import { useMessages } from '@/context/locale';
 import type { ErrorCode } from '@/domain/errors';
 import { commonMessages } from '@/i18n/messages/common';

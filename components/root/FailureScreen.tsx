@@ -2,9 +2,10 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenBody } from '@/components/ui/ScreenBody';
-import type { IconName, Tone } from '@/theme/icons';
+import { Screen } from '@/components/ui/screens/Screen';
+import { ScreenBody } from '@/components/ui/screens/ScreenBody';
+import type { IconName } from '@/theme/icons';
+import type { Tone } from '@/theme/tones';
 
 interface FailureScreenProps extends PropsWithChildren {
   icon: IconName;

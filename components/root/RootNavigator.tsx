@@ -2,8 +2,8 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { usePalette } from '@/context/theme';
-import { useBackgroundTasks } from '@/hooks/useBackgroundTasks';
-import { useHomeScreenShortcuts } from '@/hooks/useHomeScreenShortcuts';
+import { useBackgroundTasks } from '@/hooks/root/useBackgroundTasks';
+import { useHomeScreenShortcuts } from '@/hooks/root/useHomeScreenShortcuts';
 import { useOnboardingStore } from '@/store/onboardingStore';
 
 import { DialogHost } from './DialogHost';

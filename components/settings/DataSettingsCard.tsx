@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/cards/Card';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { countDaysBetween, formatCalendarDate } from '@/domain/calendarDate';
+import { convertTimestampToDate, countDaysBetween } from '@/domain/calendarDate';
+import { useBackupStatus } from '@/hooks/queries/useStoredData';
 import { useAction } from '@/hooks/useAction';
-import { useBackupStatus } from '@/hooks/useStoredData';
 import { useToday } from '@/hooks/useToday';
 import { backupMessages } from '@/i18n/messages/backup';
 import { partyMessages } from '@/i18n/messages/party';
@@ -38,7 +38,7 @@ export function DataSettingsCard(): ReactElement {
 
   function describeBackupAge(): string {
     if (lastBackupAt === null) return backup.never;
-    const dayCount = countDaysBetween(formatCalendarDate(new Date(lastBackupAt)), today);
+    const dayCount = countDaysBetween(convertTimestampToDate(lastBackupAt), today);
     return dayCount > 0 ? backup.daysAgo(dayCount) : backup.today;
   }
 

@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { FormField } from '@/components/ui/FormField';
-import { FormScreen } from '@/components/ui/FormScreen';
+import { FormField } from '@/components/ui/fields/FormField';
 import { Hint } from '@/components/ui/Hint';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { DOCUMENT_TYPES } from '@/domain/document';
+import { DOCUMENT_TYPES } from '@/domain/documents/document';
 import { settingsSchema } from '@/domain/settings';
-import { useSettings } from '@/hooks/useStoredData';
+import { useSettings } from '@/hooks/queries/useStoredData';
 import { settingsMessages } from '@/i18n/messages/settings';
 import { termMessages } from '@/i18n/messages/terms';
 import { updateSettings } from '@/operations/settings';

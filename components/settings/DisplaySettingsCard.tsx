@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/cards/Card';
 import { listOptions } from '@/components/ui/options';
-import { OptionSheet } from '@/components/ui/OptionSheet';
+import { OptionSheet } from '@/components/ui/sheets/OptionSheet';
 import { useMessages } from '@/context/locale';
 import type { Language } from '@/domain/locale';
 import { APPEARANCES, LANGUAGE_SETTINGS } from '@/domain/settings';
+import { useSettings } from '@/hooks/queries/useStoredData';
 import { useSettingsUpdater } from '@/hooks/useSettingsUpdater';
 import { useSheet } from '@/hooks/useSheet';
-import { useSettings } from '@/hooks/useStoredData';
 import { settingsMessages } from '@/i18n/messages/settings';
 
 import { SettingsRow } from './SettingsRow';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/cards/Card';
 import { useMessages } from '@/context/locale';
-import { useNextNumber, useSettings } from '@/hooks/useStoredData';
+import { useNextNumber, useSettings } from '@/hooks/queries/useStoredData';
 import { settingsMessages } from '@/i18n/messages/settings';
 
 import { SettingsRow } from './SettingsRow';
@@ -25,7 +25,7 @@ export function DocumentSettingsCard(): ReactElement {
         action="/settings/numbering"
       />
       <SettingsRow icon="chatbox" title={messages.defaultNotes} action="/settings/notes" />
-      <SettingsRow icon="calendar" title={messages.terms} action="/settings/terms" />
+      <SettingsRow icon="calendar" title={messages.termDays} action="/settings/terms" />
     </Card>
   );
 }

@@ -3,24 +3,24 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { FieldRow } from '@/components/ui/FieldRow';
-import { FormField } from '@/components/ui/FormField';
-import { FormScreen } from '@/components/ui/FormScreen';
+import { Card } from '@/components/ui/cards/Card';
+import { ListRow } from '@/components/ui/cards/ListRow';
+import { FieldRow } from '@/components/ui/fields/FieldRow';
+import { FormField } from '@/components/ui/fields/FormField';
 import { Hint } from '@/components/ui/Hint';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useLocale, useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { DOCUMENT_TYPES, type DocumentType } from '@/domain/document';
+import { DOCUMENT_TYPES, type DocumentType } from '@/domain/documents/document';
 import {
   findUnusedSeq,
   formatDocumentNumber,
   type NumberingSetting,
   type UsedSeries,
-} from '@/domain/numbering';
-import { createNumberingFormSchema, type NumberingFormValues } from '@/domain/numberingForm';
-import { getNumberRule, parseNumberInput, type NumberRule } from '@/domain/numberInput';
+} from '@/domain/documents/numbering';
+import { createNumberingFormSchema, type NumberingFormValues } from '@/domain/forms/numberingForm';
+import { getNumberRule, parseNumberInput, type NumberRule } from '@/domain/forms/numberInput';
 import { settingsMessages } from '@/i18n/messages/settings';
 import { termMessages } from '@/i18n/messages/terms';
 import { updateNumbering } from '@/operations/numbering';
@@ -78,9 +78,8 @@ function NumberingFields({
     const prefix = values.prefix.trimStart();
     const typedSeq = parseNumberInput(values.nextSeq, seqRule).value;
     const unusedSeq = findUnusedSeq({ type, prefix, nextSeq: typedSeq ?? 1 }, usedSeries);
-    return (unusedSeq === typedSeq ? messages.nextExample : messages.lowestFree)(
-      formatDocumentNumber(prefix, unusedSeq),
-    );
+    const number = formatDocumentNumber(prefix, unusedSeq);
+    return unusedSeq === typedSeq ? messages.nextExample(number) : messages.lowestFree(number);
   }
 
   return (

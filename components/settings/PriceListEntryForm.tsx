@@ -5,12 +5,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { CategoryChips } from '@/components/items/CategoryChips';
 import { TaxRateField } from '@/components/items/TaxRateField';
 import { UnitField } from '@/components/items/UnitField';
-import { FieldRow } from '@/components/ui/FieldRow';
-import { FormField } from '@/components/ui/FormField';
-import { SheetForm } from '@/components/ui/SheetForm';
+import { FieldRow } from '@/components/ui/fields/FieldRow';
+import { FormField } from '@/components/ui/fields/FormField';
+import { SheetForm } from '@/components/ui/sheets/SheetForm';
 import { useLocale, useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { createNumberInputSchema, formatNumberInput, getMoneyRule } from '@/domain/numberInput';
+import { createNumberInputSchema, formatNumberInput, getMoneyRule } from '@/domain/forms/numberInput';
 import { priceListEntrySchema, type PriceListEntry } from '@/domain/priceList';
 import { termMessages } from '@/i18n/messages/terms';
 import { createBlankPriceListEntry, deletePriceListEntry, savePriceListEntry } from '@/operations/priceList';
@@ -28,11 +28,13 @@ export function PriceListEntryForm({
   const moneyRule = getMoneyRule(initialEntry.currency, useLocale().decimalSeparator);
   const form = useForm({
     resolver: zodResolver(
-      priceListEntrySchema.extend({ unitPriceCents: createNumberInputSchema(moneyRule) }),
+      priceListEntrySchema
+        .omit({ unitPriceCents: true })
+        .extend({ unitPrice: createNumberInputSchema(moneyRule) }),
     ),
     defaultValues: {
       ...initialEntry,
-      unitPriceCents: entry ? formatNumberInput(entry.unitPriceCents, moneyRule) : '',
+      unitPrice: entry ? formatNumberInput(entry.unitPriceCents, moneyRule) : '',
     },
   });
   const [unit, taxRate, category] = useWatch({
@@ -43,7 +45,9 @@ export function PriceListEntryForm({
   return (
     <SheetForm
       form={form}
-      onSave={(values) => savePriceListEntry(services, values)}
+      onSave={({ unitPrice, ...values }) =>
+        savePriceListEntry(services, { ...values, unitPriceCents: unitPrice })
+      }
       onRemove={entry && (() => deletePriceListEntry(services, entry.id))}
       onDone={onDone}
     >
@@ -56,7 +60,7 @@ export function PriceListEntryForm({
       />
       <FieldRow>
         <UnitField value={unit} onChange={(value) => form.setValue('unit', value)} />
-        <FormField name="unitPriceCents" label={terms.unitPrice} rule={moneyRule} returnKeyType="done" />
+        <FormField name="unitPrice" label={terms.unitPrice} rule={moneyRule} returnKeyType="done" />
       </FieldRow>
       <TaxRateField value={taxRate} onChange={(value) => form.setValue('taxRate', value)} />
       <CategoryChips value={category} onChange={(value) => form.setValue('category', value)} />

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { CurrencySheet } from '@/components/profile/CurrencySheet';
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/cards/Card';
 import { useFormatter, useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { getDefaultTaxRate } from '@/domain/itemForm';
+import { getDefaultTaxRate } from '@/domain/settings';
+import { useProfile, useSettings } from '@/hooks/queries/useStoredData';
 import { useAction } from '@/hooks/useAction';
 import { useSheet } from '@/hooks/useSheet';
-import { useProfile, useSettings } from '@/hooks/useStoredData';
 import { partyMessages } from '@/i18n/messages/party';
 import { paymentMessages } from '@/i18n/messages/payment';
 import { pricingMessages } from '@/i18n/messages/pricing';

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/cards/Card';
+import { ListRow } from '@/components/ui/cards/ListRow';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import { StoredImage } from '@/components/ui/StoredImage';
 import { useMessages } from '@/context/locale';
 import { openSignaturePad } from '@/hooks/navigation';
-import { useProfile } from '@/hooks/useStoredData';
+import { useProfile } from '@/hooks/queries/useStoredData';
 import { partyMessages } from '@/i18n/messages/party';
 import { settingsMessages } from '@/i18n/messages/settings';
 import { signatureMessages } from '@/i18n/messages/signature';

@@ -1,8 +1,8 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ListRow } from '@/components/ui/cards/ListRow';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import type { IconName } from '@/theme/icons';
 
 interface SettingsRowProps {

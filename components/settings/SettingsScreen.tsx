@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Caption } from '@/components/ui/Caption';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenBody } from '@/components/ui/ScreenBody';
+import { Screen } from '@/components/ui/screens/Screen';
+import { ScreenBody } from '@/components/ui/screens/ScreenBody';
+import { TabHeader } from '@/components/ui/screens/TabHeader';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { TabHeader } from '@/components/ui/TabHeader';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
 import { commonMessages } from '@/i18n/messages/common';

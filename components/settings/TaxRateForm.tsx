@@ -2,16 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Card } from '@/components/ui/Card';
-import { FieldRow } from '@/components/ui/FieldRow';
-import { FormField } from '@/components/ui/FormField';
-import { OptionRow } from '@/components/ui/OptionRow';
-import { SheetForm } from '@/components/ui/SheetForm';
+import { Card } from '@/components/ui/cards/Card';
+import { OptionRow } from '@/components/ui/cards/OptionRow';
+import { FieldRow } from '@/components/ui/fields/FieldRow';
+import { FormField } from '@/components/ui/fields/FormField';
+import { SheetForm } from '@/components/ui/sheets/SheetForm';
 import { useLocale, useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { createNumberInputSchema, formatNumberInput, getNumberRule } from '@/domain/numberInput';
+import { createNumberInputSchema, formatNumberInput, getNumberRule } from '@/domain/forms/numberInput';
 import { taxRateSchema, type TaxRateSetting } from '@/domain/settings';
-import { useSettings } from '@/hooks/useStoredData';
+import { useSettings } from '@/hooks/queries/useStoredData';
 import { pricingMessages } from '@/i18n/messages/pricing';
 import { deleteTaxRate, saveTaxRate } from '@/operations/taxRates';
 
@@ -29,17 +29,21 @@ export function TaxRateForm({
   const [id] = useState(() => rate?.id ?? services.createId());
   const [isDefault, setIsDefault] = useState(taxRates.length === 0 || id === defaultTaxRateId);
   const form = useForm({
-    resolver: zodResolver(taxRateSchema.extend({ percentThousandths: createNumberInputSchema(percentRule) })),
+    resolver: zodResolver(
+      taxRateSchema.pick({ name: true }).extend({ percent: createNumberInputSchema(percentRule) }),
+    ),
     defaultValues: {
       name: rate?.name ?? '',
-      percentThousandths: rate ? formatNumberInput(rate.percentThousandths, percentRule) : '',
+      percent: rate ? formatNumberInput(rate.percentThousandths, percentRule) : '',
     },
   });
 
   return (
     <SheetForm
       form={form}
-      onSave={(values) => saveTaxRate(services, { ...values, id }, isDefault)}
+      onSave={({ name, percent }) =>
+        saveTaxRate(services, { id, name, percentThousandths: percent }, isDefault)
+      }
       onRemove={rate && (() => deleteTaxRate(services, rate))}
       onDone={onDone}
     >
@@ -51,12 +55,7 @@ export function TaxRateForm({
           autoFocus={!rate}
           autoCorrect={false}
         />
-        <FormField
-          name="percentThousandths"
-          label={messages.ratePercent}
-          rule={percentRule}
-          returnKeyType="done"
-        />
+        <FormField name="percent" label={messages.ratePercent} rule={percentRule} returnKeyType="done" />
       </FieldRow>
       <Card>
         <OptionRow

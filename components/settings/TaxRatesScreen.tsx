@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/cards/Card';
+import { ListRow } from '@/components/ui/cards/ListRow';
+import { OptionRow } from '@/components/ui/cards/OptionRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Hint';
-import { ListRow } from '@/components/ui/ListRow';
-import { OptionRow } from '@/components/ui/OptionRow';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenBody } from '@/components/ui/ScreenBody';
-import { Sheet } from '@/components/ui/Sheet';
-import { StackHeader } from '@/components/ui/StackHeader';
+import { Screen } from '@/components/ui/screens/Screen';
+import { ScreenBody } from '@/components/ui/screens/ScreenBody';
+import { StackHeader } from '@/components/ui/screens/StackHeader';
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { useFormatter, useMessages } from '@/context/locale';
 import type { TaxRateSetting } from '@/domain/settings';
+import { useSettings } from '@/hooks/queries/useStoredData';
 import { useSettingsUpdater } from '@/hooks/useSettingsUpdater';
 import { useSheet } from '@/hooks/useSheet';
-import { useSettings } from '@/hooks/useStoredData';
 import { pricingMessages } from '@/i18n/messages/pricing';
 
 import { TaxRateForm } from './TaxRateForm';

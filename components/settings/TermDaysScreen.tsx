@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
-import { FormField } from '@/components/ui/FormField';
-import { FormScreen } from '@/components/ui/FormScreen';
+import { FormField } from '@/components/ui/fields/FormField';
 import { Hint } from '@/components/ui/Hint';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useLocale, useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { createNumberInputSchema, getNumberRule } from '@/domain/numberInput';
-import { useSettings } from '@/hooks/useStoredData';
+import { createNumberInputSchema, getNumberRule } from '@/domain/forms/numberInput';
+import { useSettings } from '@/hooks/queries/useStoredData';
 import { settingsMessages } from '@/i18n/messages/settings';
 import { updateSettings } from '@/operations/settings';
 
@@ -24,8 +24,8 @@ export function TermDaysScreen(): ReactElement {
     defaultValues: { quoteValidityDays: String(quoteValidityDays), invoiceDueDays: String(invoiceDueDays) },
   });
   return (
-    <FormScreen title={messages.terms} form={form} onSave={(values) => updateSettings(services, values)}>
-      <Hint text={messages.termsHint} />
+    <FormScreen title={messages.termDays} form={form} onSave={(values) => updateSettings(services, values)}>
+      <Hint text={messages.termDaysHint} />
       <FormField name="quoteValidityDays" label={messages.quoteValidityDays} rule={rule} />
       <FormField name="invoiceDueDays" label={messages.invoiceDueDays} rule={rule} returnKeyType="done" />
     </FormScreen>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { TextField } from '@/components/ui/TextField';
+import { TextField } from '@/components/ui/fields/TextField';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
 import { signatureMessages } from '@/i18n/messages/signature';

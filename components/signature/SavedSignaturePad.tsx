@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/cards/Card';
+import { ListRow } from '@/components/ui/cards/ListRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
 import { StoredImage } from '@/components/ui/StoredImage';
 import { Text } from '@/components/ui/Text';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
+import { useProfile } from '@/hooks/queries/useStoredData';
 import { useAction } from '@/hooks/useAction';
-import { useProfile } from '@/hooks/useStoredData';
 import { signatureMessages } from '@/i18n/messages/signature';
 import { updateProfile } from '@/operations/profile';
 

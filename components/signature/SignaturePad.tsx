@@ -4,11 +4,12 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Footer } from '@/components/ui/Footer';
-import { Screen } from '@/components/ui/Screen';
-import { StackHeader } from '@/components/ui/StackHeader';
+import { Footer } from '@/components/ui/screens/Footer';
+import { Screen } from '@/components/ui/screens/Screen';
+import { StackHeader } from '@/components/ui/screens/StackHeader';
 import { useMessages } from '@/context/locale';
-import { usePlatformViews, useServices } from '@/context/services';
+import { usePlatformViews } from '@/context/platformViews';
+import { useServices } from '@/context/services';
 import { getInkBounds } from '@/domain/signatureStrokes';
 import { navigateBack } from '@/hooks/navigation';
 import { useAction } from '@/hooks/useAction';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
+import { MissingRecordScreen } from '@/components/ui/screens/MissingRecordScreen';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { calculateDraftTotals } from '@/domain/editorDraft';
+import { calculateDraftTotals } from '@/domain/forms/editorDraft';
 import type { SignatureTarget } from '@/domain/signatureTarget';
-import { useDocumentDetail, useProfile } from '@/hooks/useStoredData';
+import { useDocumentDetail, useProfile } from '@/hooks/queries/useStoredData';
 import { signatureMessages } from '@/i18n/messages/signature';
 import { signDocument } from '@/operations/documents/signDocument';
 import { openEditorStores } from '@/store/editorStore';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Amount } from '@/components/ui/Amount';
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/cards/Card';
+import { ListRow } from '@/components/ui/cards/ListRow';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import { useMessages } from '@/context/locale';
-import type { DocumentRecord } from '@/domain/document';
-import type { Party } from '@/domain/party';
+import type { DocumentRecord } from '@/domain/documents/document';
+import type { Party } from '@/domain/parties/party';
 import { documentListMessages } from '@/i18n/messages/documents';
 import { termMessages } from '@/i18n/messages/terms';
 import { TYPE_ICONS } from '@/theme/icons';

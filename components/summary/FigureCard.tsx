@@ -5,8 +5,8 @@ import { Amount } from '@/components/ui/Amount';
 import { Caption } from '@/components/ui/Caption';
 import { Icon } from '@/components/ui/Icon';
 import { useFormatter, useMessages } from '@/context/locale';
-import type { DocumentType } from '@/domain/document';
-import type { CurrencySum, Figure } from '@/domain/documentFilter';
+import type { DocumentType } from '@/domain/documents/document';
+import type { CurrencySum, Figure } from '@/domain/documents/documentFilter';
 import { openFigure, type FigureFilter } from '@/hooks/navigation';
 import { termMessages } from '@/i18n/messages/terms';
 import { SHADOWS } from '@/theme/colors';
@@ -26,8 +26,8 @@ interface FigureCardProps {
   /** Replaces the figure's name. */
   title?: string;
   /** Follows the document count. */
-  remark?: string | false;
-  isRemarkUrgent?: boolean;
+  captionSuffix?: string | false;
+  isSuffixHighlighted?: boolean;
   isProminent?: boolean;
 }
 
@@ -36,8 +36,8 @@ export function FigureCard({
   filter,
   sums,
   title,
-  remark,
-  isRemarkUrgent = false,
+  captionSuffix,
+  isSuffixHighlighted = false,
   isProminent = false,
 }: FigureCardProps): ReactElement {
   const terms = useMessages(termMessages);
@@ -53,7 +53,7 @@ export function FigureCard({
   return (
     <Pressable
       role="button"
-      aria-label={[name, ...amountTexts, countText, remark].filter(Boolean).join(', ')}
+      aria-label={[name, ...amountTexts, countText, captionSuffix].filter(Boolean).join(', ')}
       onPress={() => openFigure(filter)}
       className={`max-w-full grow gap-0.5 rounded-card p-3.5 active:opacity-70 ${isProminent ? 'w-full bg-banner' : 'bg-surface'}`}
       style={{ minWidth, boxShadow: SHADOWS.card }}
@@ -75,13 +75,13 @@ export function FigureCard({
         />
       ))}
       <Caption color={captionColor}>
-        {remark ? `${countText} · ` : countText}
-        {isRemarkUrgent ? (
+        {captionSuffix ? `${countText} · ` : countText}
+        {isSuffixHighlighted ? (
           <Caption weight="semibold" color="danger">
-            {remark}
+            {captionSuffix}
           </Caption>
         ) : (
-          remark
+          captionSuffix
         )}
       </Caption>
     </Pressable>

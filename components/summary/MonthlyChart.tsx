@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 
 import { Caption } from '@/components/ui/Caption';
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/cards/Card';
 import { Text } from '@/components/ui/Text';
 import { useFormatter, useMessages } from '@/context/locale';
 import { usePalette } from '@/context/theme';

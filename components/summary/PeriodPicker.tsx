@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { DateField } from '@/components/ui/DateField';
-import { FieldRow } from '@/components/ui/FieldRow';
+import { DateField } from '@/components/ui/fields/DateField';
+import { FieldRow } from '@/components/ui/fields/FieldRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { listOptions } from '@/components/ui/options';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -22,7 +22,7 @@ export function PeriodPicker({
 }: PeriodPickerProps): ReactElement {
   const messages = useMessages(summaryMessages);
   const { startDate, endDate } = customPeriod;
-  // A date that passes the other end takes that end along, so the period is never empty.
+  // Each setter clamps the other date, so startDate is never after endDate.
   const setStartDate = (date: string): void =>
     onChange({ customPeriod: { startDate: date, endDate: date > endDate ? date : endDate } });
   const setEndDate = (date: string): void =>

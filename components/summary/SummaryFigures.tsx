@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useFormatter, useMessages } from '@/context/locale';
-import type { CurrencySum, Figure } from '@/domain/documentFilter';
-import { scaleHalfUp } from '@/domain/money';
+import type { CurrencySum, Figure } from '@/domain/documents/documentFilter';
+import { scaleHalfUp } from '@/domain/money/money';
 import type { Period } from '@/domain/period';
 import type { FigureFilter } from '@/hooks/navigation';
 import { documentListMessages } from '@/i18n/messages/documents';
@@ -42,13 +42,11 @@ export function SummaryFigures({
     if (!previous || previous.receivedCents === 0) return false;
     const differenceCents = figures.received.amountCents - previous.receivedCents;
     const percent = scaleHalfUp(100, Math.abs(differenceCents), previous.receivedCents);
-    return (
-      percent > 0 &&
-      (differenceCents > 0 ? messages.moreThan : messages.lessThan)(
-        percent,
-        formatDate(previous.month, 'month'),
-      )
-    );
+    if (percent === 0) return false;
+    const monthName = formatDate(previous.month, 'month');
+    return differenceCents > 0
+      ? messages.moreThan(percent, monthName)
+      : messages.lessThan(percent, monthName);
   }
 
   return (
@@ -57,18 +55,18 @@ export function SummaryFigures({
         {...getFigureProps('received')}
         isProminent
         title={periodName && messages.receivedIn(periodName)}
-        remark={comparesWithPreviousMonth && describeChange()}
+        captionSuffix={comparesWithPreviousMonth && describeChange()}
       />
       <FigureCard {...getFigureProps('quoted')} />
       <FigureCard
         {...getFigureProps('accepted')}
-        remark={quoteCount > 0 && `${scaleHalfUp(100, figures.accepted.documentCount, quoteCount)}%`}
+        captionSuffix={quoteCount > 0 && `${scaleHalfUp(100, figures.accepted.documentCount, quoteCount)}%`}
       />
       <FigureCard {...getFigureProps('invoiced')} />
       <FigureCard
         {...getFigureProps('open')}
-        isRemarkUrgent
-        remark={overdueCount > 0 && formatOverdueCount(overdueCount)}
+        isSuffixHighlighted
+        captionSuffix={overdueCount > 0 && formatOverdueCount(overdueCount)}
       />
     </FigureGrid>
   );

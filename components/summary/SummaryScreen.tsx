@@ -2,14 +2,14 @@ import { Fragment, useCallback, useMemo, useState, type ReactElement } from 'rea
 import { ActivityIndicator } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenBody } from '@/components/ui/ScreenBody';
+import { Screen } from '@/components/ui/screens/Screen';
+import { ScreenBody } from '@/components/ui/screens/ScreenBody';
+import { TabHeader } from '@/components/ui/screens/TabHeader';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { TabHeader } from '@/components/ui/TabHeader';
 import { useFormatter, useMessages } from '@/context/locale';
 import { usePalette } from '@/context/theme';
 import { createPeriodSelection, resolvePeriod } from '@/domain/period';
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery } from '@/hooks/queries/useQuery';
 import { useReportMenu } from '@/hooks/useReportMenu';
 import { useToday } from '@/hooks/useToday';
 import { commonMessages } from '@/i18n/messages/common';

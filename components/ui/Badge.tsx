@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { usePalette } from '@/context/theme';
-import type { Tone } from '@/theme/icons';
+import type { Tone } from '@/theme/tones';
 
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { IconName, Tone } from '@/theme/icons';
+import type { IconName } from '@/theme/icons';
+import type { Tone } from '@/theme/tones';
 
 import { IconTile } from './IconTile';
 import { SlipIllustration } from './SlipIllustration';

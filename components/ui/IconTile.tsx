@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { usePalette } from '@/context/theme';
-import type { IconName, Tone } from '@/theme/icons';
+import type { IconName } from '@/theme/icons';
+import type { Tone } from '@/theme/tones';
 
 import { Icon } from './Icon';
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Address } from '@/domain/party';
+import type { Address } from '@/domain/parties/party';
 
 export const clients = sqliteTable(
   'Client',

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { EditorDraft } from '@/domain/editorDraft';
+import type { EditorDraft } from '@/domain/forms/editorDraft';
 
 export const backupStatuses = sqliteTable(
   'BackupStatus',

@@ -19,8 +19,8 @@ import type {
   JobDetails,
   Presentation,
   SimpleReceipt,
-} from '@/domain/document';
-import type { Issuer, Party } from '@/domain/party';
+} from '@/domain/documents/document';
+import type { Issuer, Party } from '@/domain/parties/party';
 import type { PaymentMethod, TaxRate } from '@/domain/settings';
 
 import { clients } from './clients';

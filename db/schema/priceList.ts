@@ -1,7 +1,7 @@
 import { desc, sql } from 'drizzle-orm';
 import { check, index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import type { ItemCategory } from '@/domain/document';
+import type { ItemCategory } from '@/domain/documents/document';
 import type { TaxRate } from '@/domain/settings';
 
 export const priceListEntries = sqliteTable(

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { check, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { DocumentType } from '@/domain/document';
-import type { Address, BusinessProfile } from '@/domain/party';
+import type { DocumentType } from '@/domain/documents/document';
+import type { Address, BusinessProfile } from '@/domain/parties/party';
 import type { Settings } from '@/domain/settings';
 
 export const businessProfiles = sqliteTable(

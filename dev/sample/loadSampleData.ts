@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
-import { createBlankContent } from '@/domain/documentContent';
+import { createBlankContent } from '@/domain/documents/documentContent';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { openServices } from '@/operations/appData';
 import { confirmBackupSaved } from '@/operations/backup/backupStatus';

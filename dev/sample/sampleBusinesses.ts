@@ -1,5 +1,5 @@
 import type { Language } from '@/domain/locale';
-import { createEmptyAddress, type Address, type Party } from '@/domain/party';
+import { createEmptyAddress, type Address, type Party } from '@/domain/parties/party';
 import type { PaymentInstructions, TaxRate } from '@/domain/settings';
 
 type SampleItem = [description: string, quantity: number, unit: string, unitPriceCents: number];

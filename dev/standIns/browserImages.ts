@@ -4,7 +4,7 @@ import type { ImageEncoding, ImageLibrary } from '@/operations/services';
 import { chooseFiles } from './browserFileDialogs';
 
 /** Draws the image at `uri` on a canvas, and returns it as base64. */
-export async function rasterizeImage(uri: string, encoding: ImageEncoding): Promise<string> {
+async function rasterizeImage(uri: string, encoding: ImageEncoding): Promise<string> {
   const image = document.createElement('img');
   image.src = uri;
   await image.decode();

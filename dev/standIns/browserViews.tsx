@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { DatePickerProps, HtmlViewProps, PlatformViews } from '@/context/platformViews';
 import { usePalette } from '@/context/theme';
-import { PAGE_WIDTH_PIXELS } from '@/domain/page';
+import { PAGE_WIDTH_PIXELS } from '@/domain/pageGeometry';
 import { FONT_FAMILIES } from '@/theme/typography';
 
 import { rasterizeSvg } from './browserImages';

@@ -1,11 +1,11 @@
 import { z } from 'zod/v3';
 
-import { DOCUMENT_TYPES } from '../document';
+import { DOCUMENT_TYPES } from '../documents/document';
+import { numberingSettingSchema, usedSeriesSchema } from '../documents/numbering';
 import { AppError } from '../errors';
 import { imagePathSchema, timestampSchema } from '../fieldSchemas';
 import { MAX_BACKUP_BYTES } from '../limits';
-import { numberingSettingSchema, usedSeriesSchema } from '../numbering';
-import { businessProfileSchema } from '../party';
+import { businessProfileSchema } from '../parties/party';
 import { settingsSchema } from '../settings';
 
 export const BACKUP_FORMAT = 'inkslip-backup';
@@ -51,8 +51,8 @@ export const backupImageSchema = z.object({
 });
 export type BackupImage = z.infer<typeof backupImageSchema>;
 
-export type BackupSection = BackupCollection | 'header';
-export type BackupProblem =
+type BackupSection = BackupCollection | 'header';
+export type BackupViolation =
   'invalidField' | 'wrongTotal' | 'brokenLink' | 'duplicate' | 'missingImage' | 'missingRecords';
 
 /** Names the record that makes a backup unusable. */
@@ -60,13 +60,18 @@ export class BackupRecordError extends AppError {
   readonly section: BackupSection;
   /** What identifies the record to the user, such as a document's number. */
   readonly recordLabel: string;
-  readonly problem: BackupProblem;
+  readonly violation: BackupViolation;
 
-  constructor(section: BackupSection, recordLabel: string, problem: BackupProblem, options?: ErrorOptions) {
-    super('backupMalformed', `backup section ${section}, record "${recordLabel}": ${problem}`, options);
+  constructor(
+    section: BackupSection,
+    recordLabel: string,
+    violation: BackupViolation,
+    options?: ErrorOptions,
+  ) {
+    super('backupMalformed', `backup section ${section}, record "${recordLabel}": ${violation}`, options);
     this.section = section;
     this.recordLabel = recordLabel;
-    this.problem = problem;
+    this.violation = violation;
   }
 }
 

@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
 
-import { storedDocumentSchema, type StoredDocument } from '../document';
-import { listDocumentImagePaths } from '../documentContent';
-import { extractPrefix, mergeUsedSeries, type UsedSeries } from '../numbering';
-import { clientSchema, type Client } from '../party';
+import { storedDocumentSchema, type StoredDocument } from '../documents/document';
+import { listDocumentImagePaths } from '../documents/documentContent';
+import { extractPrefix, mergeUsedSeries, type UsedSeries } from '../documents/numbering';
+import { clientSchema, type Client } from '../parties/party';
 import { priceListEntrySchema, type PriceListEntry } from '../priceList';
 
 import {
@@ -15,7 +15,7 @@ import {
   type BackupHeader,
   type BackupImage,
 } from './backupFormat';
-import { findDocumentProblem, findInconsistentMember, type DocumentLinks } from './documentChecks';
+import { findDocumentViolation, findInconsistentMember, type DocumentLinks } from './documentChecks';
 
 const MAX_LABEL_LENGTH = 60;
 const LABEL_FIELDS: Record<BackupCollection, string> = {
@@ -73,8 +73,8 @@ export class BackupValidator {
       `${document.type}:${document.number}`,
       ...document.items.map((item) => item.id),
     ];
-    const problem = addNewKeys(this.otherUniqueKeys, keys) ? findDocumentProblem(document) : 'duplicate';
-    if (problem) throw new BackupRecordError('documents', document.number, problem);
+    const violation = addNewKeys(this.otherUniqueKeys, keys) ? findDocumentViolation(document) : 'duplicate';
+    if (violation) throw new BackupRecordError('documents', document.number, violation);
 
     const group = this.groups.get(document.documentGroupId) ?? [];
     this.groups.set(document.documentGroupId, [...group, extractLinks(document)]);

@@ -1,12 +1,12 @@
-import type { DocumentRecord, StoredDocument } from '../document';
-import { deriveStatus, isUncancelledInvoice, type GroupMember } from '../documentGroup';
-import { findContentErrors, findFirstError } from '../documentInput';
-import { calculateLineTotal } from '../money';
-import { extractPrefix, formatDocumentNumber } from '../numbering';
-import { STATUSES_BY_TYPE } from '../status';
-import { calculateDocumentTotals } from '../totals';
+import type { DocumentRecord, StoredDocument } from '../documents/document';
+import { deriveStatus, isUncancelledInvoice, type GroupMember } from '../documents/documentGroup';
+import { findContentErrors, findFirstError } from '../documents/documentInput';
+import { extractPrefix, formatDocumentNumber } from '../documents/numbering';
+import { STATUSES_BY_TYPE } from '../documents/status';
+import { calculateDocumentTotals } from '../documents/totals';
+import { calculateLineTotal } from '../money/money';
 
-import type { BackupProblem } from './backupFormat';
+import type { BackupViolation } from './backupFormat';
 
 /** The few fields of a document that stay in memory until the whole backup has been read. */
 export interface DocumentLinks
@@ -20,7 +20,7 @@ export interface DocumentLinks
 }
 
 /** Checks the rules within one document that its schema cannot express. */
-export function findDocumentProblem(document: StoredDocument): BackupProblem | undefined {
+export function findDocumentViolation(document: StoredDocument): BackupViolation | undefined {
   if (!hasCorrectTotals(document)) return 'wrongTotal';
   const isValid =
     hasFieldsOfItsType(document) &&

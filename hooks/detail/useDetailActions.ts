@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import { useFormatter, useMessages } from '@/context/locale';
-import { getAvailableActions, type DocumentAction } from '@/domain/documentActions';
-import { findUncancelledInvoice } from '@/domain/documentGroup';
-import { buildPaymentRequest } from '@/domain/paymentRequest';
+import { getAvailableActions, type DocumentAction } from '@/domain/documents/documentActions';
+import { findUncancelledInvoice } from '@/domain/documents/documentGroup';
+import { buildPaymentRequest } from '@/domain/payments/paymentRequest';
 import { commonMessages } from '@/i18n/messages/common';
 import { detailMessages } from '@/i18n/messages/detail';
 import { editorMessages } from '@/i18n/messages/editor';
@@ -16,8 +16,8 @@ import { TYPE_ICONS } from '@/theme/icons';
 
 import { openDocument, openSignaturePad } from '../navigation';
 import { useAction } from '../useAction';
-import { useLeaveDraftCheck } from '../useBusinessNamePrompt';
 
+import { useActivationCheck } from './useActivationCheck';
 import { useDocumentDeletion } from './useDocumentDeletion';
 import { useLifecycleActions } from './useLifecycleActions';
 import { useStatusMenu } from './useStatusMenu';
@@ -46,9 +46,9 @@ export function useDetailActions(
 
   const lifecycle = useLifecycleActions(detail, openPaymentSheet);
   const deletion = useDocumentDeletion(detail);
-  const checkCanLeaveDraft = useLeaveDraftCheck(document);
+  const checkActivation = useActivationCheck(document);
   const startPayment = useAction(async () => {
-    if (await checkCanLeaveDraft()) openPaymentSheet();
+    if (await checkActivation()) openPaymentSheet();
   });
   const openStatusMenu = useStatusMenu(detail, startPayment.run);
 

@@ -1,7 +1,7 @@
 import { useFormatter, useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import type { DocumentRecord } from '@/domain/document';
-import { calculatePaymentState, findPayableDocument } from '@/domain/documentGroup';
+import type { DocumentRecord } from '@/domain/documents/document';
+import { calculatePaymentState, findPayableDocument } from '@/domain/documents/documentGroup';
 import { commonMessages } from '@/i18n/messages/common';
 import { detailMessages } from '@/i18n/messages/detail';
 import { deleteDocument } from '@/operations/documents/deleteDocument';
@@ -23,14 +23,14 @@ export function useDocumentDeletion({ group, payment }: DocumentDetail): Action<
   function describeEffects(document: DeletionTarget): string {
     const otherMembers = group.filter(({ id }) => id !== document.id);
     const payableDocument = findPayableDocument(otherMembers);
-    const balanceRiseCents = calculatePaymentState(otherMembers).balanceCents - payment.balanceCents;
+    const balanceIncreaseCents = calculatePaymentState(otherMembers).balanceCents - payment.balanceCents;
     const original = otherMembers.find(({ id }) => id === document.reissueOf);
     const sentences = [
       payableDocument &&
-        balanceRiseCents > 0 &&
+        balanceIncreaseCents > 0 &&
         messages.deleteRaisesBalance(
           payableDocument.number,
-          formatMoney(balanceRiseCents, document.currency),
+          formatMoney(balanceIncreaseCents, document.currency),
         ),
       original && messages.deleteKeepsReplaced(original.number),
       otherMembers.length > 0 &&

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/services';
-import type { PrintableDocument } from '@/domain/document';
+import type { PrintableDocument } from '@/domain/documents/document';
 import { loadDocumentHtml } from '@/operations/documents/documentPdf';
 import { showError } from '@/store/toastStore';
 import { renderDocumentHtml } from '@/templates/documentHtml';

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import type { StoredDocument } from '@/domain/document';
-import { getStatusAfterDraft } from '@/domain/status';
+import type { StoredDocument } from '@/domain/documents/document';
+import { getStatusAfterDraft } from '@/domain/documents/status';
 import { detailMessages } from '@/i18n/messages/detail';
 import { changeStatus } from '@/operations/documents/changeStatus';
 import { ensureDocumentPdf } from '@/operations/documents/documentPdf';
@@ -13,8 +13,10 @@ import { askConfirmation } from '@/store/dialogStore';
 import { useShareRequestStore } from '@/store/shareRequestStore';
 import { showSuccess } from '@/store/toastStore';
 
-import { useAction, useErrorReporter, type Action } from '../useAction';
-import { useLeaveDraftCheck } from '../useBusinessNamePrompt';
+import { useAction, type Action } from '../useAction';
+import { useErrorReporter } from '../useErrorReporter';
+
+import { useActivationCheck } from './useActivationCheck';
 
 // Lets the screen's transition and the preview finish first.
 const BACKGROUND_PRINT_DELAY_MS = 600;
@@ -24,7 +26,7 @@ export function useDocumentSharing(document: StoredDocument): Action {
   const services = useServices();
   const messages = useMessages(detailMessages);
   const reportError = useErrorReporter();
-  const checkCanLeaveDraft = useLeaveDraftCheck(document);
+  const checkActivation = useActivationCheck(document);
 
   async function presentShareSheet(pdfPath: string): Promise<void> {
     await shareFile(services, pdfPath, 'pdf');
@@ -41,7 +43,7 @@ export function useDocumentSharing(document: StoredDocument): Action {
   }
 
   const shareAction = useAction(async () => {
-    if (!(await checkCanLeaveDraft())) return;
+    if (!(await checkActivation())) return;
     const pdfPath = await ensureDocumentPdf(services, document.id);
     // Not awaited: a share sheet that iOS fails to present never settles, and must not lock the button.
     presentShareSheet(pdfPath).catch(reportError);

@@ -1,6 +1,6 @@
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { findPayableDocument } from '@/domain/documentGroup';
+import { findPayableDocument } from '@/domain/documents/documentGroup';
 import { commonMessages } from '@/i18n/messages/common';
 import { detailMessages } from '@/i18n/messages/detail';
 import { convertToInvoice, duplicateDocument, reissueDocument } from '@/operations/documents/copyDocument';
@@ -11,7 +11,8 @@ import { TYPE_ICONS } from '@/theme/icons';
 
 import { openEditor, openSignaturePad, showDocumentInPlace } from '../navigation';
 import { useAction, type Action } from '../useAction';
-import { useLeaveDraftCheck } from '../useBusinessNamePrompt';
+
+import { useActivationCheck } from './useActivationCheck';
 
 export function useLifecycleActions(
   { document, group, payment }: DocumentDetail,
@@ -20,7 +21,7 @@ export function useLifecycleActions(
   const services = useServices();
   const common = useMessages(commonMessages);
   const messages = useMessages(detailMessages);
-  const checkCanLeaveDraft = useLeaveDraftCheck(document);
+  const checkActivation = useActivationCheck(document);
 
   function showCreatedDocument(documentId: string, successText: string): void {
     showSuccess(successText);
@@ -33,13 +34,15 @@ export function useLifecycleActions(
 
   return {
     edit: useAction(async () => {
-      const isSettled = document.status === 'issued' || document.status === 'paid';
+      const needsEditWarning = document.status === 'issued' || document.status === 'paid';
       const warning = {
         title: messages.editSettledTitle,
         body: messages.editSettledBody,
         confirmLabel: common.edit,
       };
-      if (!isSettled || (await askConfirmation(warning))) openEditor({ documentId: document.id }, true);
+      if (!needsEditWarning || (await askConfirmation(warning))) {
+        openEditor({ documentId: document.id }, true);
+      }
     }),
 
     duplicate: useAction(() => {
@@ -72,13 +75,13 @@ export function useLifecycleActions(
     }),
 
     convertToInvoice: useAction(async () => {
-      if (await checkCanLeaveDraft()) {
+      if (await checkActivation()) {
         showCreatedDocument(convertToInvoice(services, document.id), messages.invoiceCreated);
       }
     }),
 
     approve: useAction(async () => {
-      if (await checkCanLeaveDraft()) openSignaturePad('approval', document.id);
+      if (await checkActivation()) openSignaturePad('approval', document.id);
     }),
   };
 }

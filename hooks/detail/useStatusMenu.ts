@@ -1,9 +1,9 @@
 import { useFormatter, useLocale, useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import type { DocumentStatus } from '@/domain/document';
-import { getAvailableActions, listStatusChoices } from '@/domain/documentActions';
-import { findPayableDocument } from '@/domain/documentGroup';
-import { isActive } from '@/domain/status';
+import type { DocumentStatus } from '@/domain/documents/document';
+import { getAvailableActions, listStatusChoices } from '@/domain/documents/documentActions';
+import { findPayableDocument } from '@/domain/documents/documentGroup';
+import { isActive } from '@/domain/documents/status';
 import { commonMessages } from '@/i18n/messages/common';
 import { detailMessages } from '@/i18n/messages/detail';
 import { getStatusName } from '@/i18n/statusName';
@@ -11,11 +11,12 @@ import { changeStatus } from '@/operations/documents/changeStatus';
 import type { DocumentDetail } from '@/operations/documents/readDocument';
 import { askConfirmation, showMenu, type MenuOption } from '@/store/dialogStore';
 import { showSuccess } from '@/store/toastStore';
-import { STATUS_TONES, type IconName } from '@/theme/icons';
+import { type IconName } from '@/theme/icons';
+import { STATUS_TONES } from '@/theme/tones';
 
 import { useAction } from '../useAction';
-import { useLeaveDraftCheck } from '../useBusinessNamePrompt';
 
+import { useActivationCheck } from './useActivationCheck';
 import { useDocumentDeletion } from './useDocumentDeletion';
 
 const STATUS_ICONS: Partial<Record<DocumentStatus, IconName>> = {
@@ -33,7 +34,7 @@ export function useStatusMenu(detail: DocumentDetail, startPayment: () => void):
   const { language } = useLocale();
   const common = useMessages(commonMessages);
   const messages = useMessages(detailMessages);
-  const checkCanLeaveDraft = useLeaveDraftCheck(document);
+  const checkActivation = useActivationCheck(document);
 
   const setStatus = useAction(async (status: DocumentStatus) => {
     if (status === 'paid') return startPayment();
@@ -54,10 +55,11 @@ export function useStatusMenu(detail: DocumentDetail, startPayment: () => void):
           cancelLabel: common.back,
           isDestructive: true,
         }))
-      )
+      ) {
         return;
+      }
     }
-    if (!(await checkCanLeaveDraft())) return;
+    if (!(await checkActivation())) return;
     changeStatus(services, document.id, status);
     showSuccess(messages.statusChanged);
   });

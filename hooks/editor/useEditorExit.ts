@@ -3,18 +3,18 @@ import { Keyboard } from 'react-native';
 
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
-import { findFirstError, type DocumentField } from '@/domain/documentInput';
-import { buildDocumentInput } from '@/domain/editorDraft';
+import { findFirstError, type DocumentField } from '@/domain/documents/documentInput';
+import { buildDocumentInput } from '@/domain/forms/editorDraft';
 import { commonMessages } from '@/i18n/messages/common';
-import { discardDraft } from '@/operations/documents/editorSession';
+import { discardEditorDraft } from '@/operations/documents/editorSession';
 import { saveDocument } from '@/operations/documents/saveDocument';
 import { hasUnsavedChanges } from '@/store/editorStore';
 import { useShareRequestStore } from '@/store/shareRequestStore';
 import { showSuccess } from '@/store/toastStore';
 
 import { getDocumentHref, navigateBack } from '../navigation';
+import { useBusinessNamePrompt } from '../profile/useBusinessNamePrompt';
 import { useAction } from '../useAction';
-import { useBusinessNamePrompt } from '../useBusinessNamePrompt';
 import { useLeaveGuard } from '../useLeaveGuard';
 
 import { useEditorState, useEditorStore } from './useEditorState';
@@ -27,7 +27,7 @@ interface EditorExitOptions {
 }
 
 interface EditorExit {
-  saveDraft: (option: SaveOption) => void;
+  saveAndExit: (option: SaveOption) => void;
   /** Drops the editor's work, and shows another document in its place. */
   replaceWithDocument: (documentId: string) => void;
 }
@@ -39,12 +39,12 @@ export function useEditorExit({ isFromDetail, onInvalidField }: EditorExitOption
   const messages = useMessages(commonMessages);
   const ensureBusinessName = useBusinessNamePrompt();
 
-  function discardWork(): void {
+  function discardChanges(): void {
     store.setState({ isClosed: true });
-    discardDraft(services, store.getState().draft);
+    discardEditorDraft(services, store.getState().draft);
   }
 
-  const leaveEditor = useLeaveGuard(useEditorState(hasUnsavedChanges), discardWork);
+  const leaveEditor = useLeaveGuard(useEditorState(hasUnsavedChanges), discardChanges);
 
   const saveAction = useAction(async (option: SaveOption) => {
     const { draft, validateDraft } = store.getState();
@@ -64,8 +64,8 @@ export function useEditorExit({ isFromDetail, onInvalidField }: EditorExitOption
 
   const replaceAction = useAction((documentId: string) => {
     leaveEditor(() => router.replace(getDocumentHref(documentId)));
-    discardWork();
+    discardChanges();
   });
 
-  return { saveDraft: saveAction.run, replaceWithDocument: replaceAction.run };
+  return { saveAndExit: saveAction.run, replaceWithDocument: replaceAction.run };
 }

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/context/services';
-import { autosaveDraft } from '@/operations/documents/editorSession';
+import { autosaveEditorDraft } from '@/operations/documents/editorSession';
 import { runAndLogError } from '@/operations/runAndLogError';
 
-import { subscribeToAppState } from '../useToday';
+import { subscribeToAppState } from '../appState';
 
 import { useEditorStore } from './useEditorState';
 
@@ -24,7 +24,7 @@ export function useEditorRecovery(): void {
       timer = undefined;
       const state = store.getState();
       // A failed autosave must not interrupt typing; the user's own save reports the same failure.
-      if (!state.isClosed) runAndLogError(services, () => autosaveDraft(services, state));
+      if (!state.isClosed) runAndLogError(services, () => autosaveEditorDraft(services, state));
     }
 
     const unsubscribeFromStore = store.subscribe(() => {

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import { createRequiredContext } from '@/context/createRequiredContext';
-import type { EditorDraft } from '@/domain/editorDraft';
-import type { MoneyFormat } from '@/domain/itemForm';
+import type { EditorDraft } from '@/domain/forms/editorDraft';
+import type { MoneyFormat } from '@/domain/forms/numberInput';
 import type { EditorState, EditorStore } from '@/store/editorStore';
 
 export const [EditorStoreContext, useEditorStore] = createRequiredContext<EditorStore>('EditorStoreContext');

@@ -2,7 +2,7 @@ import { useRef, useState, type RefObject } from 'react';
 import { Keyboard, type View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import type { DocumentField } from '@/domain/documentInput';
+import type { DocumentField } from '@/domain/documents/documentInput';
 
 interface FieldScrolling {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;

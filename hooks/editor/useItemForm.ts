@@ -4,12 +4,12 @@ import { useShallow } from 'zustand/react/shallow';
 import { useServices } from '@/context/services';
 import {
   createBlankItemForm,
-  getDefaultTaxRate,
   parseItemForm,
   type ItemForm,
   type ItemFormErrors,
-} from '@/domain/itemForm';
+} from '@/domain/forms/itemForm';
 import { MAX_ITEM_COUNT } from '@/domain/limits';
+import { getDefaultTaxRate } from '@/domain/settings';
 import { showError } from '@/store/toastStore';
 
 import { useEditorState, useEditorStore } from './useEditorState';

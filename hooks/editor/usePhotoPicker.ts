@@ -15,7 +15,7 @@ export function usePhotoPicker(): Action {
 
   const countPhotos = (): number => store.getState().draft.photos.length;
 
-  function assertRoomForPhoto(): void {
+  function assertBelowPhotoLimit(): void {
     if (countPhotos() >= MAX_PHOTO_COUNT) {
       throw new AppError('tooManyPhotos', `document already has ${countPhotos()} photos`);
     }
@@ -25,7 +25,7 @@ export function usePhotoPicker(): Action {
   const pickImages = useImagePicker(documentId, async (images) => {
     for (const image of images) {
       // Some Android pickers ignore the selection limit.
-      assertRoomForPhoto();
+      assertBelowPhotoLimit();
       const path = await importPhoto(services, image);
       const { draft, updateDraft } = store.getState();
       updateDraft({ photos: [...draft.photos, { path, caption: '' }] });
@@ -33,7 +33,7 @@ export function usePhotoPicker(): Action {
   });
 
   return useAction(async () => {
-    assertRoomForPhoto();
+    assertBelowPhotoLimit();
     await pickImages(MAX_PHOTO_COUNT - countPhotos());
   });
 }

@@ -41,7 +41,7 @@ export const backupMessages = defineCatalog({
       documents: 'Documents',
       images: 'Images',
     },
-    problems: {
+    violations: {
       invalidField: 'a value is missing or invalid',
       wrongTotal: 'its totals do not add up',
       brokenLink: 'it does not match its client or linked documents',
@@ -88,7 +88,7 @@ export const backupMessages = defineCatalog({
       documents: 'Documentos',
       images: 'Imagens',
     },
-    problems: {
+    violations: {
       invalidField: 'há um valor ausente ou inválido',
       wrongTotal: 'os totais não batem',
       brokenLink: 'não confere com o cliente ou os documentos vinculados',
@@ -134,7 +134,7 @@ export const backupMessages = defineCatalog({
       documents: 'Documentos',
       images: 'Imágenes',
     },
-    problems: {
+    violations: {
       invalidField: 'falta un valor o no es válido',
       wrongTotal: 'sus totales no cuadran',
       brokenLink: 'no coincide con su cliente o sus documentos vinculados',

@@ -1,6 +1,6 @@
 import { defineCatalog } from '../catalog';
 
-export interface ReminderFacts {
+interface ReminderParameters {
   number: string;
   amount: string;
   date: string;
@@ -13,11 +13,11 @@ export const reminderMessages = defineCatalog({
     email: 'Email',
     otherApp: 'Other app',
     greeting: (name: string) => `Hello ${name},`,
-    quoteWaiting: ({ number, amount, date }: ReminderFacts) =>
+    quoteWaiting: ({ number, amount, date }: ReminderParameters) =>
       `Have you had a chance to look at quote ${number} for ${amount}? It is valid until ${date}. I’m happy to answer any questions.`,
-    invoiceDue: ({ number, amount, date }: ReminderFacts) =>
+    invoiceDue: ({ number, amount, date }: ReminderParameters) =>
       `A friendly reminder that invoice ${number} has a balance of ${amount}, due on ${date}.`,
-    invoiceOverdue: ({ number, amount, date }: ReminderFacts) =>
+    invoiceOverdue: ({ number, amount, date }: ReminderParameters) =>
       `A friendly reminder that invoice ${number} has a balance of ${amount}, which was due on ${date}. If you have already paid, please disregard this message.`,
     closing: 'Thank you,',
   },

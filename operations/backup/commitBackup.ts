@@ -1,6 +1,6 @@
-import type { StoredDocument } from '@/domain/document';
+import type { StoredDocument } from '@/domain/documents/document';
+import { findUnusedSeq, mergeUsedSeries } from '@/domain/documents/numbering';
 import { runWithErrorCode } from '@/domain/errors';
-import { findUnusedSeq, mergeUsedSeries } from '@/domain/numbering';
 
 import { PDF_DIRECTORY } from '../directories';
 import { listOrphanImagePaths } from '../fileCleanup';
@@ -48,7 +48,7 @@ function replaceRows(
   { repository, files }: Services,
   { header, clients, priceList, documentBatchPaths }: StagedBackup,
 ): void {
-  // A number that this phone has used may be in a client's hands, so it stays used.
+  // Documents numbered on this phone may have been shared, so each highestSeq is kept.
   const usedSeries = mergeUsedSeries([...repository.listUsedSeries(), ...header.usedSeries]);
   repository.deleteAllRows();
 

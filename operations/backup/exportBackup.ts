@@ -7,9 +7,9 @@ import {
   type BackupHeader,
   type BackupImage,
 } from '@/domain/backup/backupFormat';
-import { DOCUMENT_TYPES, type StoredDocument } from '@/domain/document';
+import { DOCUMENT_TYPES, type StoredDocument } from '@/domain/documents/document';
 import { runWithErrorCode } from '@/domain/errors';
-import type { Client } from '@/domain/party';
+import type { Client } from '@/domain/parties/party';
 import type { PriceListEntry } from '@/domain/priceList';
 
 import { getTimestamp, getToday } from '../clock';

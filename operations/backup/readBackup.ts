@@ -54,7 +54,7 @@ export async function readBackup(
     try {
       if (!recordError) for (const [collection, value] of records) onRecord(collection, value);
     } catch (error) {
-      // Keys may come in any order, so a later `format` or `version` may be the real cause. Read on.
+      // Keys may come in any order, and a wrong `format` or `version` takes precedence, so parsing continues.
       if (!(error instanceof BackupRecordError)) throw error;
       recordError = error;
     }

@@ -1,8 +1,8 @@
 import type { BackupCollection, BackupHeader } from '@/domain/backup/backupFormat';
 import { BackupValidator } from '@/domain/backup/backupValidator';
-import type { StoredDocument } from '@/domain/document';
+import type { StoredDocument } from '@/domain/documents/document';
 import { runWithErrorCode } from '@/domain/errors';
-import type { Client } from '@/domain/party';
+import type { Client } from '@/domain/parties/party';
 import type { PriceListEntry } from '@/domain/priceList';
 
 import { IMAGE_DIRECTORY, STAGING_DIRECTORY } from '../directories';

@@ -1,5 +1,5 @@
-import type { DocumentStatus } from '@/domain/document';
-import { listStatusChoices } from '@/domain/documentActions';
+import type { DocumentStatus } from '@/domain/documents/document';
+import { listStatusChoices } from '@/domain/documents/documentActions';
 import { AppError } from '@/domain/errors';
 
 import { getTimestamp, getToday } from '../clock';
@@ -36,7 +36,7 @@ export function changeStatus(services: Services, documentId: string, status: Doc
 /** Expires each sent quote whose `validUntil` is before today. */
 export function expireQuotes(services: Services): void {
   const { repository } = services;
-  const quoteIds = repository.listLapsedQuoteIds(getToday(services));
+  const quoteIds = repository.listQuoteIdsToExpire(getToday(services));
   if (quoteIds.length === 0) return;
 
   // A restored backup expires the same quotes again, so this change does not call for a new backup.

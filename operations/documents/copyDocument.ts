@@ -1,15 +1,21 @@
-import type { DocumentContent, StoredDocument } from '@/domain/document';
-import { copyContent, isJobDetailsEmpty } from '@/domain/documentContent';
-import { calculatePaymentState } from '@/domain/documentGroup';
+import type { DocumentContent, StoredDocument } from '@/domain/documents/document';
+import { copyContent, isJobDetailsEmpty } from '@/domain/documents/documentContent';
+import { calculatePaymentState } from '@/domain/documents/documentGroup';
 import { AppError } from '@/domain/errors';
-import { createEmptyAddress } from '@/domain/party';
+import { createEmptyAddress } from '@/domain/parties/party';
 
 import { getTimestamp, getToday } from '../clock';
 import { commitChange } from '../commitChange';
 import type { Services } from '../services';
 
-import { activateIfDraft, buildActiveDocument, createNumberedDraft, reconcileGroup } from './documentSteps';
-import { assertActionAvailable, getDocument } from './readDocument';
+import {
+  activateIfDraft,
+  assertActionAvailable,
+  buildActiveDocument,
+  createNumberedDraft,
+  reconcileGroup,
+} from './documentSteps';
+import { getDocument } from './readDocument';
 import { refreshReceiptBalance } from './receiptBalance';
 
 // Each operation returns the id of the document that it creates.
@@ -105,8 +111,9 @@ export function reissueDocument(services: Services, documentId: string): string 
 
     // The original is now read-only, so its recovered editor work continues on the replacement.
     const editorDraft = repository.listEditorDrafts().find(({ id }) => id === original.id);
-    if (editorDraft)
+    if (editorDraft) {
       repository.saveEditorDraft({ ...editorDraft, id: replacement.id, newSignaturePath: null });
+    }
     repository.deleteEditorDraft(original.id);
 
     reconcileGroup(services, documentGroupId);

@@ -1,4 +1,4 @@
-import { listDocumentImagePaths } from '@/domain/documentContent';
+import { listDocumentImagePaths } from '@/domain/documents/documentContent';
 
 import { commitChange } from '../commitChange';
 import { deleteUnreferencedImages } from '../fileCleanup';

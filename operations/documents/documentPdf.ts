@@ -1,12 +1,12 @@
-import type { DocumentRecord, PrintableDocument } from '@/domain/document';
-import { listDocumentImagePaths } from '@/domain/documentContent';
+import type { DocumentRecord, PrintableDocument } from '@/domain/documents/document';
+import { listDocumentImagePaths } from '@/domain/documents/documentContent';
 import { runWithErrorCode } from '@/domain/errors';
-import { createTaskQueue } from '@/domain/taskQueue';
 import { renderDocumentHtml } from '@/templates/documentHtml';
 
 import { PDF_DIRECTORY } from '../directories';
 import { loadImageSources } from '../images';
 import type { Services } from '../services';
+import { createTaskQueue } from '../taskQueue';
 
 import { buildDocumentDetail, getDocument } from './readDocument';
 
@@ -47,6 +47,7 @@ async function printUnlessCurrent(services: Services, documentId: string): Promi
 
   files.deleteFile(cacheKeyPath);
   await printer.printPdf(await loadDocumentHtml(services, printable), pdfPath);
+  // Outside a transaction, so that it neither refreshes the screens nor counts as a change to back up.
   repository.updateDocumentState(documentId, { pdfPath });
   files.writeText(cacheKeyPath, cacheKey);
   return pdfPath;

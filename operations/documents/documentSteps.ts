@@ -1,14 +1,19 @@
-// Steps that the document operations share. Each runs inside its caller's transaction.
+// Steps that the document operations share. Those that write run inside their caller's transaction.
 
-import type { DocumentContent, DocumentRecord, StoredDocument } from '@/domain/document';
-import { extractContent } from '@/domain/documentContent';
-import { deriveStatus } from '@/domain/documentGroup';
-import { findCompletenessErrors, findFirstError, type DocumentErrors } from '@/domain/documentInput';
+import type { DocumentContent, DocumentRecord, StoredDocument } from '@/domain/documents/document';
+import { getAvailableActions, type DocumentAction } from '@/domain/documents/documentActions';
+import { extractContent } from '@/domain/documents/documentContent';
+import { deriveStatus } from '@/domain/documents/documentGroup';
+import {
+  findCompletenessErrors,
+  findFirstError,
+  type DocumentErrors,
+} from '@/domain/documents/documentInput';
+import { getStatusAfterDraft } from '@/domain/documents/status';
+import { calculateDocumentTotals } from '@/domain/documents/totals';
 import { AppError } from '@/domain/errors';
-import { calculateLineTotal } from '@/domain/money';
-import { extractParty, type Party } from '@/domain/party';
-import { getStatusAfterDraft } from '@/domain/status';
-import { calculateDocumentTotals } from '@/domain/totals';
+import { calculateLineTotal } from '@/domain/money/money';
+import { extractParty, type Party } from '@/domain/parties/party';
 
 import { getClient } from '../clients';
 import { getTimestamp } from '../clock';
@@ -131,5 +136,18 @@ export function reconcileGroup(services: Services, documentGroupId: string): voi
     if (status !== member.status) {
       repository.updateDocumentState(member.id, { status, updatedAt: getTimestamp(services) });
     }
+  }
+}
+
+export function assertActionAvailable(
+  { repository }: Services,
+  document: StoredDocument,
+  action: DocumentAction,
+): void {
+  if (!getAvailableActions(document, repository.listGroupMembers(document.documentGroupId))[action]) {
+    throw new AppError(
+      'actionUnavailable',
+      `action ${action} is not available for ${document.status} ${document.type} ${document.id}`,
+    );
   }
 }

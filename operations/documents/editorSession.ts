@@ -1,14 +1,14 @@
-import type { DocumentType, StoredDocument } from '@/domain/document';
-import { createBlankContent, extractContent } from '@/domain/documentContent';
-import type { GroupMember } from '@/domain/documentGroup';
-import type { DocumentInput } from '@/domain/documentInput';
+import type { DocumentType, StoredDocument } from '@/domain/documents/document';
+import { createBlankContent, extractContent } from '@/domain/documents/documentContent';
+import type { GroupMember } from '@/domain/documents/documentGroup';
+import type { DocumentInput } from '@/domain/documents/documentInput';
 import {
   createEditorDraft,
   hasDraftChanged,
   listDraftImagePaths,
   type EditorDraft,
-} from '@/domain/editorDraft';
-import { extractParty, type Party } from '@/domain/party';
+} from '@/domain/forms/editorDraft';
+import { extractParty, type Party } from '@/domain/parties/party';
 
 import { getClient } from '../clients';
 import { getToday } from '../clock';
@@ -46,7 +46,7 @@ export function loadEditorSession(services: Services, target: EditorTarget): Edi
   }
 
   const { id, type, currency, clientId, clientSnapshot, documentGroupId } = storedDocument;
-  const initialDraft = createDraft(
+  const initialDraft = buildInitialEditorDraft(
     services,
     { ...extractContent(storedDocument), id, type, currency },
     clientId,
@@ -61,12 +61,12 @@ export function loadEditorSession(services: Services, target: EditorTarget): Edi
 }
 
 /** Stores unsaved work for recovery. It notifies no listener, so typing re-renders no other screen. */
-export function autosaveDraft({ repository }: Services, { draft, initialDraft }: EditorSession): void {
+export function autosaveEditorDraft({ repository }: Services, { draft, initialDraft }: EditorSession): void {
   if (hasDraftChanged(draft, initialDraft)) repository.saveEditorDraft(draft);
   else repository.deleteEditorDraft(draft.id);
 }
 
-export function discardDraft(services: Services, draft: EditorDraft): void {
+export function discardEditorDraft(services: Services, draft: EditorDraft): void {
   const { repository } = services;
   repository.runTransaction(() => repository.deleteEditorDraft(draft.id));
   deleteUnreferencedImages(services, listDraftImagePaths(draft));
@@ -75,7 +75,7 @@ export function discardDraft(services: Services, draft: EditorDraft): void {
 function createBlankSession(services: Services, type: DocumentType, clientId: string | null): EditorSession {
   const { repository, createId } = services;
   const content = createBlankContent(type, getToday(services), repository.getSettings());
-  const draft = createDraft(
+  const draft = buildInitialEditorDraft(
     services,
     { ...content, id: createId(), type, currency: repository.getProfile().currency },
     clientId,
@@ -83,7 +83,7 @@ function createBlankSession(services: Services, type: DocumentType, clientId: st
   return { draft, initialDraft: draft, storedDocument: undefined, group: [] };
 }
 
-function createDraft(
+function buildInitialEditorDraft(
   services: Services,
   fields: Omit<DocumentInput, 'client' | 'newSignaturePath'>,
   clientId: string | null,

@@ -1,7 +1,6 @@
-import type { PrintableDocument, StoredDocument } from '@/domain/document';
-import { getAvailableActions, type DocumentAction } from '@/domain/documentActions';
-import type { DocumentListEntry } from '@/domain/documentFilter';
-import { calculatePaymentState } from '@/domain/documentGroup';
+import type { PrintableDocument, StoredDocument } from '@/domain/documents/document';
+import type { DocumentListEntry } from '@/domain/documents/documentFilter';
+import { calculatePaymentState } from '@/domain/documents/documentGroup';
 import { AppError } from '@/domain/errors';
 
 import { getClient } from '../clients';
@@ -18,19 +17,6 @@ export function getDocument({ repository }: Services, documentId: string): Store
   const document = repository.findDocument(documentId);
   if (!document) throw new AppError('recordNotFound', `no document has id ${documentId}`);
   return document;
-}
-
-export function assertActionAvailable(
-  { repository }: Services,
-  document: StoredDocument,
-  action: DocumentAction,
-): void {
-  if (!getAvailableActions(document, repository.listGroupMembers(document.documentGroupId))[action]) {
-    throw new AppError(
-      'actionUnavailable',
-      `action ${action} is not available for ${document.status} ${document.type} ${document.id}`,
-    );
-  }
 }
 
 export function findDocumentDetail(services: Services, documentId: string): DocumentDetail | undefined {

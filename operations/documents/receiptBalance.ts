@@ -1,5 +1,5 @@
-import type { StoredDocument } from '@/domain/document';
-import { calculateBalanceBefore, findPayableDocument } from '@/domain/documentGroup';
+import type { StoredDocument } from '@/domain/documents/document';
+import { calculateBalanceBefore, findPayableDocument } from '@/domain/documents/documentGroup';
 import { pdfMessages } from '@/i18n/messages/pdf';
 
 import type { Services } from '../services';

@@ -1,9 +1,13 @@
-import { documentContentSchema, type DocumentContent, type StoredDocument } from '@/domain/document';
-import { copyContent, createBlankContent } from '@/domain/documentContent';
-import { calculatePaymentState, findPaymentError } from '@/domain/documentGroup';
+import {
+  documentContentSchema,
+  type DocumentContent,
+  type StoredDocument,
+} from '@/domain/documents/document';
+import { copyContent, createBlankContent } from '@/domain/documents/documentContent';
+import { calculatePaymentState, findPaymentError } from '@/domain/documents/documentGroup';
 import { AppError } from '@/domain/errors';
 import { parseInput } from '@/domain/fieldSchemas';
-import { paymentInputSchema, type PaymentInput } from '@/domain/paymentForm';
+import { paymentInputSchema, type PaymentInput } from '@/domain/forms/paymentForm';
 import { pdfMessages } from '@/i18n/messages/pdf';
 
 import { getToday } from '../clock';
@@ -11,8 +15,14 @@ import { commitChange } from '../commitChange';
 import type { Services } from '../services';
 import { getCurrentPresentation } from '../settings';
 
-import { activateIfDraft, buildActiveDocument, createNumberedDraft, reconcileGroup } from './documentSteps';
-import { assertActionAvailable, getDocument } from './readDocument';
+import {
+  activateIfDraft,
+  assertActionAvailable,
+  buildActiveDocument,
+  createNumberedDraft,
+  reconcileGroup,
+} from './documentSteps';
+import { getDocument } from './readDocument';
 
 /** What the user had already entered on a receipt that turns out to pay an invoice. */
 export type ReceiptExtras = Partial<Pick<DocumentContent, 'notes' | 'photos'>>;
@@ -28,8 +38,9 @@ export function recordPayment(
   const { repository } = services;
   const { amountCents, paidDate, paymentMethod } = parseInput(paymentInputSchema, input);
   const extras = parseInput(receiptExtrasSchema, enteredContent);
-  if (paidDate > getToday(services))
+  if (paidDate > getToday(services)) {
     throw new AppError('paidDateTooLate', `paidDate must not be after today, received ${paidDate}`);
+  }
 
   return commitChange(services, () => {
     const source = getDocument(services, documentId);

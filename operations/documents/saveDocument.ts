@@ -1,14 +1,14 @@
 import { dequal } from 'dequal/lite';
 
-import type { DocumentContent, StoredDocument } from '@/domain/document';
-import { extractContent, listDocumentImagePaths } from '@/domain/documentContent';
-import { findTotalChangeError } from '@/domain/documentGroup';
+import type { DocumentContent, StoredDocument } from '@/domain/documents/document';
+import { extractContent, listDocumentImagePaths } from '@/domain/documents/documentContent';
+import { findTotalChangeError } from '@/domain/documents/documentGroup';
 import {
   documentInputSchema,
   findCompletenessErrors,
   findInputErrors,
   type DocumentInput,
-} from '@/domain/documentInput';
+} from '@/domain/documents/documentInput';
 import { AppError } from '@/domain/errors';
 import { parseInput } from '@/domain/fieldSchemas';
 
@@ -20,13 +20,13 @@ import { addItemsToPriceList } from '../priceList';
 import type { Services } from '../services';
 
 import {
+  assertActionAvailable,
   assertNoErrors,
   buildStoredContent,
   createNumberedDraft,
   reconcileGroup,
   takeClientSnapshot,
 } from './documentSteps';
-import { assertActionAvailable } from './readDocument';
 import { refreshReceiptBalance } from './receiptBalance';
 
 /** Creates the document as a draft, or edits the stored one that has `input.id`. */
@@ -82,7 +82,7 @@ function editDocument(
     assertNoErrors(findCompletenessErrors(clientId !== null, edited.totalCents));
     if (clientId !== stored.clientId) edited.clientSnapshot = takeClientSnapshot(services, clientId);
   }
-  assertFitsGroup(services, stored, edited);
+  assertGroupInvariants(services, stored, edited);
 
   const isValidAgain =
     stored.status === 'expired' && edited.validUntil !== null && edited.validUntil >= getToday(services);
@@ -94,7 +94,11 @@ function editDocument(
   if (!dequal(input.jobDetails, stored.jobDetails)) storeLastUsedValues(services, input);
 }
 
-function assertFitsGroup({ repository }: Services, stored: StoredDocument, edited: StoredDocument): void {
+function assertGroupInvariants(
+  { repository }: Services,
+  stored: StoredDocument,
+  edited: StoredDocument,
+): void {
   const group = repository.listGroupMembers(stored.documentGroupId);
   if (edited.clientId !== stored.clientId && group.length > 1) {
     throw new AppError(

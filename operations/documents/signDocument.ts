@@ -1,4 +1,4 @@
-import { clientApprovalSchema, type ClientApproval } from '@/domain/document';
+import { clientApprovalSchema, type ClientApproval } from '@/domain/documents/document';
 import { parseInput } from '@/domain/fieldSchemas';
 
 import { getTimestamp, getToday } from '../clock';
@@ -6,8 +6,8 @@ import { commitChange } from '../commitChange';
 import { deleteUnreferencedImages } from '../fileCleanup';
 import type { Services } from '../services';
 
-import { activateIfDraft } from './documentSteps';
-import { assertActionAvailable, getDocument } from './readDocument';
+import { activateIfDraft, assertActionAvailable } from './documentSteps';
+import { getDocument } from './readDocument';
 
 /** Sets the issuer's signature, which does not change the status. */
 export function signDocument(services: Services, documentId: string, signaturePath: string): void {

@@ -1,4 +1,4 @@
-import type { Photo, PrintableDocument } from '@/domain/document';
+import type { Photo, PrintableDocument } from '@/domain/documents/document';
 import { formatAddressLine } from '@/i18n/address';
 
 import { splitIntoChunks } from '../chunks';
@@ -8,11 +8,14 @@ import type { RenderContext } from '../renderContext';
 
 const PHOTOS_PER_ROW = 2;
 
-/** A receipt's payment facts and the job details. */
-export function renderFacts({ document }: PrintableDocument, context: RenderContext): HtmlValue {
+/** A receipt's payment details and the job details. */
+export function renderPaymentAndJobDetails(
+  { document }: PrintableDocument,
+  context: RenderContext,
+): HtmlValue {
   const { terms, messages, formatDate, formatMoney, locale } = context;
   const { paymentMethod, paidDate, balanceAfterCents, jobDetails } = document;
-  const facts: [label: string, value: string | null | undefined][] = [
+  const details: [label: string, value: string | null | undefined][] = [
     [terms.paymentMethod, paymentMethod && terms.paymentMethods[paymentMethod]],
     [terms.paidDate, paidDate && formatDate(paidDate)],
     [messages.refersTo, document.sourceDocumentNumber],
@@ -26,8 +29,8 @@ export function renderFacts({ document }: PrintableDocument, context: RenderCont
     [terms.paymentTerms, jobDetails?.paymentTerms],
     [terms.warranty, jobDetails?.warranty],
   ];
-  const blocks = facts.flatMap(([label, value]) => (value ? [renderLabelledText(label, value)] : []));
-  return blocks.length > 0 && html`<section class="facts">${blocks}</section>`;
+  const blocks = details.flatMap(([label, value]) => (value ? [renderLabelledText(label, value)] : []));
+  return blocks.length > 0 && html`<section class="details">${blocks}</section>`;
 }
 
 export function renderNotes({ document }: PrintableDocument, { terms }: RenderContext): HtmlValue {

@@ -1,5 +1,6 @@
-import type { PrintableDocument } from '@/domain/document';
-import { isUncancelledInvoice } from '@/domain/documentGroup';
+import type { DocumentRecord, PrintableDocument } from '@/domain/documents/document';
+import { isUncancelledInvoice } from '@/domain/documents/documentGroup';
+import type { StatusLabel } from '@/domain/documents/status';
 import { formatAmountInWords } from '@/i18n/amountInWords';
 import { getStatusName } from '@/i18n/statusName';
 
@@ -14,9 +15,8 @@ export function renderHeading(
   { document }: PrintableDocument,
   { terms, messages, formatDate, locale }: RenderContext,
 ): Html {
-  const { type, status, validUntil, dueDate, replacedDocumentNumber } = document;
-  const isSettled = status === 'paid' || status === 'cancelled';
-  const stamp = document.replacedAt === null ? isSettled && status : 'replaced';
+  const { type, validUntil, dueDate, replacedDocumentNumber } = document;
+  const stamp = findStampLabel(document);
   return html`<h1>${terms.types[type]}</h1>
     <p class="number">${document.number}</p>
     ${renderMutedLines([
@@ -75,4 +75,9 @@ function getHeadlineAmount(
     label: document.type === 'receipt' ? terms.amountReceived : terms.total,
     amountCents: document.totalCents,
   };
+}
+
+function findStampLabel({ status, replacedAt }: DocumentRecord): StatusLabel | undefined {
+  if (replacedAt !== null) return 'replaced';
+  return status === 'paid' || status === 'cancelled' ? status : undefined;
 }

@@ -1,10 +1,10 @@
-import type { LineItem, PrintableDocument } from '@/domain/document';
+import type { LineItem, PrintableDocument } from '@/domain/documents/document';
 
 import { html, type Html, type HtmlValue } from '../html';
 import { renderMultilineText } from '../page';
 import type { RenderContext } from '../renderContext';
 
-const MAX_SPACIOUS_ITEM_COUNT = 10;
+const DENSE_TABLE_THRESHOLD = 10;
 
 export function renderItemTable({ document }: PrintableDocument, context: RenderContext): HtmlValue {
   const { items, currency } = document;
@@ -26,7 +26,7 @@ export function renderItemTable({ document }: PrintableDocument, context: Render
     </tr>`;
   }
 
-  return html`<table class="items ${items.length > MAX_SPACIOUS_ITEM_COUNT && 'dense'}">
+  return html`<table class="items ${items.length > DENSE_TABLE_THRESHOLD && 'dense'}">
     <thead>
       <tr>
         <th>${terms.description}</th>

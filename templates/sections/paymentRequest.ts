@@ -1,6 +1,6 @@
-import type { PrintableDocument } from '@/domain/document';
-import { CONTENT_WIDTH_PIXELS } from '@/domain/page';
-import { buildPaymentRequest, type PaymentRequest } from '@/domain/paymentRequest';
+import type { PrintableDocument } from '@/domain/documents/document';
+import { CONTENT_WIDTH_PIXELS } from '@/domain/pageGeometry';
+import { buildPaymentRequest, type PaymentRequest } from '@/domain/payments/paymentRequest';
 
 import { html, markAsTrusted, type Html, type HtmlValue } from '../html';
 import { renderMultilineText } from '../page';

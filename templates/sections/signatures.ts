@@ -1,4 +1,4 @@
-import type { PrintableDocument } from '@/domain/document';
+import type { PrintableDocument } from '@/domain/documents/document';
 
 import { html, renderImage, type Html, type HtmlValue } from '../html';
 import { formatTaxId, renderMutedLines } from '../page';

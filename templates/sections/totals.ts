@@ -1,6 +1,6 @@
-import type { PrintableDocument } from '@/domain/document';
-import { isUncancelledInvoice } from '@/domain/documentGroup';
-import { calculateCategorySubtotals, calculateDocumentTotals } from '@/domain/totals';
+import type { PrintableDocument } from '@/domain/documents/document';
+import { isUncancelledInvoice } from '@/domain/documents/documentGroup';
+import { calculateCategorySubtotals, calculateDocumentTotals } from '@/domain/documents/totals';
 
 import { html, type Html, type HtmlValue } from '../html';
 import type { RenderContext } from '../renderContext';

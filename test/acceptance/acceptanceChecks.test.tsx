@@ -16,13 +16,8 @@ import {
   typeText,
 } from '@/test/support/appDriver';
 import { PNG_BASE64 } from '@/test/support/constants';
-import {
-  addDraft,
-  addImage,
-  addSentDocument,
-  buildItem,
-  listAllDocuments,
-} from '@/test/support/documentBuilders';
+import { addDraft, addImage, addSentDocument, buildItem } from '@/test/support/documentBuilders';
+import { listAllDocuments } from '@/test/support/documentReaders';
 import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;
@@ -32,6 +27,7 @@ beforeEach(async () => {
   phone = await createTestPhone();
   services = phone.services;
 });
+afterEach(() => expect(phone.output.errors).toEqual([]));
 
 it('1. Empty document list', async () => {
   await launchApp(await createTestPhone({ businessName: '' }));
@@ -152,8 +148,7 @@ it('10. Client delete blocked', async () => {
 });
 
 it('11. Offline use', async () => {
-  const fetchSpy = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
-  Object.assign(globalThis, { fetch: fetchSpy });
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
   await launchApp(phone);
   await pressButtons('New receipt');
   await typeText('Client', 'Maple Dental');
@@ -165,6 +160,7 @@ it('11. Offline use', async () => {
 
   expect(services.files.readText(listAllDocuments(services)[0]!.pdfPath!)).toContain(PNG_BASE64);
   expect(fetchSpy).not.toHaveBeenCalled();
+  fetchSpy.mockRestore();
 });
 
 it('12. Logo permission denied', async () => {

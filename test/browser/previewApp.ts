@@ -1,10 +1,10 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 
 import { expect, test as baseTest, type Page } from '@playwright/test';
 
 import { buildLabelPattern } from '@/test/support/labelPattern';
 
-type UploadedFile = { name: string; mimeType: string; buffer: Buffer };
+type UploadedFile = { name: string; buffer: Buffer };
 
 /** Drives the preview as a user does: by role and label. */
 export class PreviewApp {
@@ -80,7 +80,10 @@ export class PreviewApp {
       this.page.waitForEvent('filechooser'),
       this.pressButtons(buttonName),
     ]);
-    await chooser.setFiles(files);
+    // Playwright passes paths much faster than buffers.
+    const getPath = ({ name }: UploadedFile) => baseTest.info().outputPath(name);
+    for (const file of files) await writeFile(getPath(file), file.buffer);
+    await chooser.setFiles(files.map(getPath));
   }
 
   /** The preview shares a file as a download. */

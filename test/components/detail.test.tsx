@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { createEmptyParty } from '@/domain/party';
+import { createEmptyParty } from '@/domain/parties/party';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { saveClient } from '@/operations/clients';
 import { getDocument } from '@/operations/documents/readDocument';
@@ -19,13 +19,8 @@ import {
   typeText,
 } from '@/test/support/appDriver';
 import { PNG_BASE64 } from '@/test/support/constants';
-import {
-  addDraft,
-  addImage,
-  addPayment,
-  addSentDocument,
-  listAllDocuments,
-} from '@/test/support/documentBuilders';
+import { addDraft, addImage, addPayment, addSentDocument } from '@/test/support/documentBuilders';
+import { listAllDocuments } from '@/test/support/documentReaders';
 import { fakePresenter } from '@/test/support/FakeModal';
 import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
@@ -36,6 +31,7 @@ beforeEach(async () => {
   phone = await createTestPhone();
   services = phone.services;
 });
+afterEach(() => expect(phone.output.errors).toEqual([]));
 
 const openDetail = (documentId: string) => launchApp(phone, `/document/${documentId}`);
 
@@ -149,6 +145,12 @@ describe('an invoice', () => {
     await typeText('Message', 'Hi & thanks');
     await pressButtons('WhatsApp');
     expect(phone.output.urls).toEqual(['https://wa.me/15550100177?text=Hi%20%26%20thanks']);
+  });
+
+  it('sends a reminder through the share sheet', async () => {
+    await openDetail(addSentDocument(services, { type: 'invoice' }));
+    await pressButtons('Send a reminder', 'Other app');
+    expect(phone.output.sharedTexts).toEqual([expect.stringContaining('INV-0001 has a balance of $500.00')]);
   });
 
   it('copies the Pix code of its balance', async () => {

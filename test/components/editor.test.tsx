@@ -21,12 +21,10 @@ import {
   addImage,
   addSentDocument,
   buildItem,
-  extractText,
-  getDetail,
-  listAllDocuments,
   VAT,
   type DocumentOverrides,
 } from '@/test/support/documentBuilders';
+import { extractText, getDetail, listAllDocuments } from '@/test/support/documentReaders';
 import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;
@@ -36,6 +34,7 @@ beforeEach(async () => {
   phone = await createTestPhone();
   services = phone.services;
 });
+afterEach(() => expect(phone.output.errors).toEqual([]));
 
 const NEW_QUOTE_URL = '/editor?type=quote';
 const listItemOrder = () =>

@@ -11,7 +11,8 @@ import {
   typeText,
 } from '@/test/support/appDriver';
 import { PNG_BASE64 } from '@/test/support/constants';
-import { addDraft, extractText } from '@/test/support/documentBuilders';
+import { addDraft } from '@/test/support/documentBuilders';
+import { extractText } from '@/test/support/documentReaders';
 import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;

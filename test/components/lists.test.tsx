@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-import { createEmptyParty } from '@/domain/party';
+import { createEmptyParty } from '@/domain/parties/party';
 import type { Services } from '@/operations/services';
 import { getControl, launchApp, pressButtons, pressControl, typeText } from '@/test/support/appDriver';
 import { addDraft, addPayment, addSentDocument } from '@/test/support/documentBuilders';
@@ -14,6 +14,7 @@ beforeEach(async () => {
   phone = await createTestPhone();
   services = phone.services;
 });
+afterEach(() => expect(phone.output.errors).toEqual([]));
 
 const listShownNumbers = () =>
   screen.queryAllByText(/-\d{4} ·/).map((text) => /\w+-\d{4}/.exec(text.props.children)?.[0]);

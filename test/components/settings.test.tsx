@@ -22,6 +22,7 @@ beforeEach(async () => {
   phone = await createTestPhone();
   services = phone.services;
 });
+afterEach(() => expect(phone.output.errors).toEqual([]));
 
 async function openSettingsTab() {
   await launchApp(phone);
@@ -91,10 +92,15 @@ describe('backup', () => {
   it('shows its date in Settings once the user confirms that it is saved', async () => {
     await openSettingsTab();
     await pressButtons('Backup, Never', 'Create backup', 'Yes, it is saved', 'Back');
+    expect(getControl('Backup, Today')).toBeVisible();
+  });
+
+  it('is shared as one JSON file', async () => {
+    await launchApp(phone, '/settings/backup');
+    await pressButtons('Create backup');
     expect(phone.output.sharedFiles).toEqual([
       { path: 'exports/inkslip-backup-2027-01-08.json', mimeType: 'application/json' },
     ]);
-    expect(getControl('Backup, Today')).toBeVisible();
   });
 
   it('is not asked for after 29 days', async () => {
@@ -104,7 +110,14 @@ describe('backup', () => {
     expect(screen.queryByText('Back up now')).toBeNull();
   });
 
-  it('is asked for after 30 days, until the reminder is dismissed', async () => {
+  it('is asked for after 30 days', async () => {
+    addDraft(services);
+    phone.setDate('2027-02-07');
+    await launchApp(phone);
+    expect(getControl('Back up now')).toBeVisible();
+  });
+
+  it('is not asked for once the reminder is dismissed', async () => {
     addDraft(services);
     phone.setDate('2027-02-07');
     await launchApp(phone);

@@ -45,8 +45,11 @@ describe('after the app is ended', () => {
     await launchApp(phone);
   });
 
-  it('offers the work, and reopens it', async () => {
+  it('offers the work', () => {
     expect(screen.getByText('Unsaved work was recovered: Quote · Maple Dental')).toBeVisible();
+  });
+
+  it('reopens the work', async () => {
     await pressButtons('Continue');
     expect(screen.getByLabelText('Total, $12.00')).toBeVisible();
   });

@@ -1,5 +1,5 @@
-import type { DocumentFilter } from '@/domain/documentFilter';
-import { createEmptyParty } from '@/domain/party';
+import type { DocumentFilter } from '@/domain/documents/documentFilter';
+import { createEmptyParty } from '@/domain/parties/party';
 import { saveClient } from '@/operations/clients';
 import { getToday } from '@/operations/clock';
 import { getDocument } from '@/operations/documents/readDocument';

@@ -1,4 +1,4 @@
-import { FIGURES, type DocumentFilter } from '@/domain/documentFilter';
+import { FIGURES, type DocumentFilter } from '@/domain/documents/documentFilter';
 import { getMonthPeriod } from '@/domain/period';
 import type { Services } from '@/operations/services';
 import { getReceivables, getSummary } from '@/operations/summary';

@@ -12,7 +12,10 @@ describe('the print server of the preview', () => {
     server = await startPrintServer(0);
     address = server.address() as AddressInfo;
   });
-  afterEach(() => void server.close());
+  afterEach(() => {
+    server.close();
+    jest.restoreAllMocks();
+  });
 
   const postHtml = (origin: string) =>
     fetch(`http://127.0.0.1:${address.port}/print`, { method: 'POST', headers: { origin }, body: '<p></p>' });
@@ -26,7 +29,7 @@ describe('the print server of the preview', () => {
   });
 
   it('says that Chromium is missing', async () => {
-    process.env.CHROMIUM_PATH = 'missing-executable';
+    jest.replaceProperty(process, 'env', { ...process.env, CHROMIUM_PATH: 'missing-executable' });
     expect(await (await postHtml('http://localhost:8082')).text()).toContain(CHROMIUM_MISSING_MESSAGE);
   });
 });

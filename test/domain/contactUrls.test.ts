@@ -1,4 +1,4 @@
-import { buildEmailUrl, buildWhatsAppUrl } from '@/domain/contactUrls';
+import { buildEmailUrl, buildWhatsAppUrl } from '@/domain/parties/contactUrls';
 
 describe('buildWhatsAppUrl', () => {
   it.each([

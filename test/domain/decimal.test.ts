@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { formatDecimal, parseDecimal } from '@/domain/decimal';
+import { formatDecimal, parseDecimal } from '@/domain/money/decimal';
 
 describe('parseDecimal', () => {
   it.each([

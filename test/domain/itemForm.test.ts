@@ -1,5 +1,5 @@
-import { createBlankItemForm, parseItemForm, type ItemForm } from '@/domain/itemForm';
-import { calculateLineTotal } from '@/domain/money';
+import { createBlankItemForm, parseItemForm, type ItemForm } from '@/domain/forms/itemForm';
+import { calculateLineTotal } from '@/domain/money/money';
 
 const parseForm = (change: Partial<ItemForm>, currency = 'USD') =>
   parseItemForm(

@@ -8,10 +8,17 @@ describe('resolveDeviceLocale', () => {
     expect(resolveDeviceLocale([UNKNOWN_LOCALE])).toEqual(US_LOCALE);
   });
 
-  it('takes the first supported language and the formats of the first locale', () => {
-    const german = { languageCode: 'de', regionCode: 'DE', currencyCode: 'EUR', decimalSeparator: ',' };
-    expect(resolveDeviceLocale([german, { ...UNKNOWN_LOCALE, languageCode: 'pt' }])).toEqual({
-      language: 'pt-BR',
+  const systemLocales = [
+    { languageCode: 'de', regionCode: 'DE', currencyCode: 'EUR', decimalSeparator: ',' },
+    { ...UNKNOWN_LOCALE, languageCode: 'pt' },
+  ];
+
+  it('takes the first supported language', () => {
+    expect(resolveDeviceLocale(systemLocales).language).toBe('pt-BR');
+  });
+
+  it('takes the formats of the first locale', () => {
+    expect(resolveDeviceLocale(systemLocales)).toMatchObject({
       region: 'DE',
       currency: 'EUR',
       decimalSeparator: ',',

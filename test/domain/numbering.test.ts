@@ -1,4 +1,4 @@
-import { findUnusedSeq } from '@/domain/numbering';
+import { findUnusedSeq } from '@/domain/documents/numbering';
 
 describe('findUnusedSeq', () => {
   const usedSeries = [{ type: 'quote', prefix: '2027', highestSeq: 7 } as const];
@@ -11,7 +11,7 @@ describe('findUnusedSeq', () => {
     expect(findUnusedSeq({ type: 'quote', prefix: '2028', nextSeq: 1 }, usedSeries)).toBe(1);
   });
 
-  it('keeps the types apart', () => {
+  it('numbers each type independently', () => {
     expect(findUnusedSeq({ type: 'invoice', prefix: '2027', nextSeq: 1 }, usedSeries)).toBe(1);
   });
 

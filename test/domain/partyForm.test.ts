@@ -1,6 +1,6 @@
-import { createEmptyParty, type Party } from '@/domain/party';
-import { clientFormSchema } from '@/domain/partyForm';
-import { hasValidCheckDigits, needsCheckDigitHint } from '@/domain/taxId';
+import { clientFormSchema } from '@/domain/forms/partyForm';
+import { createEmptyParty, type Party } from '@/domain/parties/party';
+import { hasValidCheckDigits, needsCheckDigitHint } from '@/domain/parties/taxId';
 
 function findErrorCode(change: Partial<Party>, country = 'BR') {
   return clientFormSchema.safeParse({
@@ -17,7 +17,7 @@ describe('clientFormSchema', () => {
     [{ name: 'x'.repeat(201) }, 'nameTooLong'],
     [{ email: 'hello@brightline' }, 'emailInvalid'],
     [{ taxId: '123.456' }, 'taxIdInvalid'],
-  ])('rejects %#: %j', (change, errorCode) => {
+  ])('rejects %j with %s', (change, errorCode) => {
     expect(findErrorCode(change)).toBe(errorCode);
   });
 

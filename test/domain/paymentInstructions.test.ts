@@ -1,6 +1,6 @@
-import { buildEpcPayload } from '@/domain/bankTransfer';
-import { paymentInstructionsFormSchema } from '@/domain/paymentInstructionsForm';
-import { buildPixPayload } from '@/domain/pix';
+import { paymentInstructionsFormSchema } from '@/domain/forms/paymentInstructionsForm';
+import { buildEpcPayload } from '@/domain/payments/bankTransfer';
+import { buildPixPayload } from '@/domain/payments/pix';
 import { DEFAULT_SETTINGS, type PaymentInstructions } from '@/domain/settings';
 
 const parseInstructions = (change: Partial<PaymentInstructions>) =>

@@ -51,9 +51,7 @@ previewTest.describe('an electrician in Brazil', () => {
     await app.pressButtons('Sim, está salvo', 'Voltar', 'Apagar todos os dados', 'Apagar tudo');
     await app.getControl('Pular').waitFor();
     await app.pressButtons('Restaurar um backup');
-    await app.pressAndUpload('Escolher arquivo', [
-      { name: 'DOC-0001.bin', mimeType: 'application/octet-stream', buffer: backup.bytes },
-    ]);
+    await app.pressAndUpload('Escolher arquivo', [{ name: 'DOC-0001.bin', buffer: backup.bytes }]);
     await app.pressButtons('Restaurar este backup');
     await app.openTab('Resumo');
     await expect(app.getControl(/^Recebido em março, R\$\s2\.400,00, 2 recibos/)).toBeVisible();

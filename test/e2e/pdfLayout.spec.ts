@@ -1,10 +1,11 @@
 import { expect, test } from '@playwright/test';
 
 import { printWithChromium } from '@/dev/server/chromium';
-import type { ItemContent } from '@/domain/document';
+import type { ItemContent } from '@/domain/documents/document';
 import { STYLE_NAMES } from '@/domain/settings';
 import { renderDocumentHtml } from '@/templates/documentHtml';
 import { readPdf } from '@/test/browser/readPdf';
+import { PNG_BASE64 } from '@/test/support/constants';
 import { buildItem } from '@/test/support/documentBuilders';
 import { buildPrintableQuote } from '@/test/support/printableBuilder';
 
@@ -14,9 +15,13 @@ const listNumbered = (length: number, prefix: string) =>
 for (const name of STYLE_NAMES) {
   test.describe(`the ${name} style`, () => {
     async function printItems(items: Partial<ItemContent>[]) {
-      const printable = buildPrintableQuote({ items: items.map(buildItem) });
+      const printable = buildPrintableQuote({ items: items.map(buildItem) }, 'signature');
       printable.presentation.style = { ...printable.presentation.style, name };
-      return readPdf(await printWithChromium(renderDocumentHtml(printable, new Map())));
+      return readPdf(
+        await printWithChromium(
+          renderDocumentHtml(printable, new Map([['signature', `data:image/png;base64,${PNG_BASE64}`]])),
+        ),
+      );
     }
 
     test('paginates 60 items, one of 120 lines, without losing or repeating text', async () => {

@@ -1,6 +1,6 @@
-import { COUNTRY_CODES } from '@/domain/country';
-import { getMinorUnitDigits } from '@/domain/currency';
-import { createEmptyAddress } from '@/domain/party';
+import { getMinorUnitDigits } from '@/domain/money/currency';
+import { COUNTRY_CODES } from '@/domain/parties/country';
+import { createEmptyAddress } from '@/domain/parties/party';
 import { formatAddressLine } from '@/i18n/address';
 import { formatAmountInWords } from '@/i18n/amountInWords';
 import { CURRENCY_UNITS } from '@/i18n/currencyUnits';

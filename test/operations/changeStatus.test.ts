@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@/domain/errors';
-import { createEmptyParty } from '@/domain/party';
+import { createEmptyParty } from '@/domain/parties/party';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { saveClient } from '@/operations/clients';
 import { changeStatus, expireQuotes } from '@/operations/documents/changeStatus';
@@ -9,14 +9,8 @@ import { getDocument } from '@/operations/documents/readDocument';
 import { updateProfile } from '@/operations/profile';
 import type { Services } from '@/operations/services';
 import { updateSettings } from '@/operations/settings';
-import {
-  addDraft,
-  addImage,
-  addSentDocument,
-  getDetail,
-  getPrintedText,
-  type DocumentOverrides,
-} from '@/test/support/documentBuilders';
+import { addDraft, addImage, addSentDocument, type DocumentOverrides } from '@/test/support/documentBuilders';
+import { getDetail, getPrintedText } from '@/test/support/documentReaders';
 import { matchErrorCode } from '@/test/support/errorMatcher';
 import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
@@ -32,16 +26,16 @@ describe('changeStatus', () => {
   it.each<[ErrorCode, DocumentOverrides]>([
     ['clientRequired', { client: null }],
     ['totalNotPositive', { priceCents: 0 }],
-  ])('keeps an incomplete draft, with %s', (errorCode, overrides) => {
+  ])('rejects an incomplete draft with %s', (errorCode, overrides) => {
     expect(() => addSentDocument(services, overrides)).toThrow(matchErrorCode(errorCode));
   });
 
-  it('keeps a draft while the business has no name', () => {
+  it('rejects a draft while the business has no name', () => {
     updateProfile(services, { name: '' });
     expect(() => addSentDocument(services)).toThrow(matchErrorCode('businessNameRequired'));
   });
 
-  it('returns nothing to draft', () => {
+  it('rejects a change to draft', () => {
     expect(() => changeStatus(services, addSentDocument(services), 'draft')).toThrow(
       matchErrorCode('actionUnavailable'),
     );

@@ -1,5 +1,5 @@
-import type { Photo } from '@/domain/document';
-import { createJobDetails } from '@/domain/documentContent';
+import type { Photo } from '@/domain/documents/document';
+import { createJobDetails } from '@/domain/documents/documentContent';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { changeStatus } from '@/operations/documents/changeStatus';
 import { convertToInvoice, duplicateDocument, reissueDocument } from '@/operations/documents/copyDocument';
@@ -16,10 +16,10 @@ import {
   addPayment,
   addSentDocument,
   buildItem,
-  getPrintedText,
   saveEdit,
   VAT,
 } from '@/test/support/documentBuilders';
+import { getPrintedText } from '@/test/support/documentReaders';
 import { matchErrorCode } from '@/test/support/errorMatcher';
 import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 

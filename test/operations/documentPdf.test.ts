@@ -2,13 +2,8 @@ import { ensureDocumentPdf } from '@/operations/documents/documentPdf';
 import { updateNumbering } from '@/operations/numbering';
 import { updateProfile } from '@/operations/profile';
 import type { Services } from '@/operations/services';
-import {
-  addDraft,
-  addPayment,
-  addSentDocument,
-  extractText,
-  saveEdit,
-} from '@/test/support/documentBuilders';
+import { addDraft, addPayment, addSentDocument, saveEdit } from '@/test/support/documentBuilders';
+import { extractText } from '@/test/support/documentReaders';
 import { matchErrorCode } from '@/test/support/errorMatcher';
 import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
@@ -23,11 +18,16 @@ beforeEach(async () => {
 const countPrintCalls = () => phone.faults.calls.filter((call) => call === 'printer.printPdf').length;
 
 describe('ensureDocumentPdf', () => {
-  it('replaces unsafe characters in the file name, and prints the number as it is', async () => {
+  it('replaces unsafe characters in the file name', async () => {
     updateNumbering(services, [{ type: 'quote', prefix: 'ORC/2027/', nextSeq: 7 }]);
     const quoteId = addDraft(services);
     const path = await ensureDocumentPdf(services, quoteId);
     expect(path).toBe(`pdf/${quoteId}/quote-ORC-2027-0007.pdf`);
+  });
+
+  it('prints a number with unsafe characters as it is', async () => {
+    updateNumbering(services, [{ type: 'quote', prefix: 'ORC/2027/', nextSeq: 7 }]);
+    const path = await ensureDocumentPdf(services, addDraft(services));
     expect(services.files.readText(path)).toContain('ORC/2027/0007');
   });
 

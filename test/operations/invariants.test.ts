@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 
-import { FIGURES } from '@/domain/documentFilter';
-import { sumCents } from '@/domain/money';
+import { FIGURES } from '@/domain/documents/documentFilter';
+import { isActive } from '@/domain/documents/status';
+import { sumCents } from '@/domain/money/money';
 import { getMonthPeriod } from '@/domain/period';
-import { isActive } from '@/domain/status';
 import { getToday } from '@/operations/clock';
 import type { Services } from '@/operations/services';
 import { getSummary } from '@/operations/summary';
 import { TODAY } from '@/test/support/constants';
-import { getDetail, listAllDocuments } from '@/test/support/documentBuilders';
+import { getDetail, listAllDocuments } from '@/test/support/documentReaders';
 import { operationSequences, runOperation } from '@/test/support/randomOperations';
 import { createTestPhone } from '@/test/support/testPhone';
 

@@ -1,5 +1,5 @@
-import { DOCUMENT_TYPES } from '@/domain/document';
-import { createEmptyParty } from '@/domain/party';
+import { DOCUMENT_TYPES } from '@/domain/documents/document';
+import { createEmptyParty } from '@/domain/parties/party';
 import { deleteAllData } from '@/operations/appData';
 import { deleteClient, saveClient, setClientArchived } from '@/operations/clients';
 import { changeStatus } from '@/operations/documents/changeStatus';

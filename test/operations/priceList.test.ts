@@ -1,4 +1,4 @@
-import type { ItemContent } from '@/domain/document';
+import type { ItemContent } from '@/domain/documents/document';
 import { getDocument } from '@/operations/documents/readDocument';
 import { createBlankPriceListEntry, listItemSuggestions, savePriceListEntry } from '@/operations/priceList';
 import type { Services } from '@/operations/services';

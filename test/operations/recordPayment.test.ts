@@ -1,4 +1,4 @@
-import { parsePaymentAmount } from '@/domain/paymentForm';
+import { parsePaymentAmount } from '@/domain/forms/paymentForm';
 import { convertToInvoice, reissueDocument } from '@/operations/documents/copyDocument';
 import { deleteDocument } from '@/operations/documents/deleteDocument';
 import { getDocument } from '@/operations/documents/readDocument';
@@ -10,12 +10,10 @@ import {
   addPayment,
   addSentDocument,
   buildItem,
-  getDetail,
-  getFigureAmounts,
-  getPrintedText,
   saveEdit,
   VAT,
 } from '@/test/support/documentBuilders';
+import { getDetail, getFigureAmounts, getPrintedText } from '@/test/support/documentReaders';
 import { matchErrorCode } from '@/test/support/errorMatcher';
 import { createTestPhone } from '@/test/support/testPhone';
 
@@ -29,7 +27,7 @@ describe('recordPayment', () => {
   it('takes 500.01 as 50% of 1,000.01 and leaves 500.00', () => {
     const { document, payment } = getDetail(services, addSentDocument(services, { priceCents: 100_001 }));
     const { value } = parsePaymentAmount(
-      { unit: 'percent', percent: '50', amount: '' },
+      { unit: 'percent', percentText: '50', amountText: '' },
       { ...document, ...payment },
       '.',
     );

@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@/domain/errors';
-import { createEmptyParty } from '@/domain/party';
+import { createEmptyParty } from '@/domain/parties/party';
 import { getMonthPeriod } from '@/domain/period';
 import { saveClient } from '@/operations/clients';
 import { expireQuotes } from '@/operations/documents/changeStatus';
@@ -18,13 +18,15 @@ import {
   addSentDocument,
   buildInput,
   buildItem,
+  saveEdit,
+  type DocumentOverrides,
+} from '@/test/support/documentBuilders';
+import {
   getDetail,
   getFigureAmounts,
   getPrintedText,
   listAllDocuments,
-  saveEdit,
-  type DocumentOverrides,
-} from '@/test/support/documentBuilders';
+} from '@/test/support/documentReaders';
 import { matchErrorCode } from '@/test/support/errorMatcher';
 import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
@@ -51,13 +53,14 @@ describe('a new document', () => {
   });
 
   it('rejects a typed name that two clients have', () => {
-    for (const phone of ['555-0100', '555-0199'])
+    for (const phone of ['555-0100', '555-0199']) {
       saveClient(services, services.createId(), {
         ...createEmptyParty('US'),
         name: 'Hilltop Gym',
         phone,
         notes: '',
       });
+    }
     expect(() => addDraft(services, { clientName: 'Hilltop Gym' })).toThrow(
       matchErrorCode('clientAmbiguous'),
     );
@@ -108,10 +111,16 @@ describe('numbering', () => {
 });
 
 describe('an edit', () => {
-  it('clears the signature and deletes its file', () => {
+  it('clears the signature', () => {
     const quoteId = addSentDocument(services, { newSignaturePath: addImage(services) });
     saveEdit(services, quoteId, { notes: 'Changed' });
     expect(getDocument(services, quoteId).signaturePath).toBeNull();
+  });
+
+  it('deletes the file of the cleared signature', () => {
+    saveEdit(services, addSentDocument(services, { newSignaturePath: addImage(services) }), {
+      notes: 'Changed',
+    });
     expect(phone.listFilePaths('images')).toEqual([]);
   });
 

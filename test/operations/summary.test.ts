@@ -4,14 +4,8 @@ import { convertToInvoice, reissueDocument } from '@/operations/documents/copyDo
 import type { Services } from '@/operations/services';
 import { getReceivables, getSummary } from '@/operations/summary';
 import { TODAY } from '@/test/support/constants';
-import {
-  addDraft,
-  addPayment,
-  addSentDocument,
-  buildItem,
-  getFigureAmounts,
-  saveEdit,
-} from '@/test/support/documentBuilders';
+import { addDraft, addPayment, addSentDocument, buildItem, saveEdit } from '@/test/support/documentBuilders';
+import { getFigureAmounts } from '@/test/support/documentReaders';
 import { createTestPhone, type TestPhone } from '@/test/support/testPhone';
 
 let phone: TestPhone;

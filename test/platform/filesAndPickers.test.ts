@@ -9,7 +9,7 @@ import { pickFile } from '@/platform/filePicker';
 import { phoneFiles } from '@/platform/files';
 import { phoneImageLibrary } from '@/platform/imageLibrary';
 import { PNG_BASE64 } from '@/test/support/constants';
-import { addCacheFile } from '@/test/support/fakeExpoFileSystem';
+import { addCacheFile, fakeDisk } from '@/test/support/fakeExpoFileSystem';
 
 jest.mock('expo-contacts', () => ({
   Contact: { presentPicker: jest.fn() },
@@ -28,6 +28,8 @@ jest.mock('expo-image-picker', () => ({
 
 const setMockResult = (mockedFunction: unknown, result: unknown) =>
   (mockedFunction as jest.Mock).mockReturnValue(result);
+
+beforeEach(() => fakeDisk.files.clear());
 
 describe('phoneFiles', () => {
   it('lists paths relative to the document directory', () => {

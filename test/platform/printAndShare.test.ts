@@ -15,6 +15,7 @@ const printPage = () => phonePrinter.printPdf('<head></head>', 'pdf/id/quote-1.p
 
 beforeEach(() => {
   jest.useFakeTimers();
+  fakeDisk.files.clear();
   printMock.mockReset().mockImplementation(async () => addCacheFile('Print/output.pdf', 'PDF'));
 });
 

@@ -1,13 +1,9 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { Picker } from '@react-native-picker/picker';
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { captureView } from '@/platform/captureView';
 import { HtmlView } from '@/platform/HtmlView';
-import { getControl, getTopLayer, launchApp, pressButtons, typeText } from '@/test/support/appDriver';
-import { createTestPhone } from '@/test/support/testPhone';
 
 describe('HtmlView', () => {
   beforeEach(() => void render(<HtmlView html="<p></p>" accessibilityLabel="Preview" isInteractive />));
@@ -31,32 +27,4 @@ it('captureView passes points on iOS and pixels on Android', async () => {
     result: 'base64',
     width: Platform.OS === 'ios' ? 200 : 600,
   });
-});
-
-it('a date field takes the local day from the native picker', async () => {
-  const lateEvening = new Date(2027, 2, 1, 23, 30);
-  jest
-    .mocked(DateTimePickerAndroid.open)
-    .mockImplementation(({ onValueChange }) =>
-      onValueChange?.({ nativeEvent: { timestamp: 0, utcOffset: 0 } }, lateEvening),
-    );
-  await launchApp(await createTestPhone(), '/editor?type=quote');
-  await pressButtons('Issue date');
-  if (Platform.OS === 'ios') {
-    act(() => void screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, lateEvening));
-    await pressButtons('Done');
-  }
-  expect(getControl('Issue date, Mar 1, 2027')).toBeVisible();
-});
-
-it('a select field in a sheet takes the value from the native picker', async () => {
-  await launchApp(await createTestPhone(), '/editor?type=quote');
-  await pressButtons('Add item');
-  await typeText('Description', 'Labor');
-  await typeText('Unit price', '0');
-  if (Platform.OS === 'ios') await pressButtons('Unit');
-  act(() => void getTopLayer().UNSAFE_getByType(Picker).props.onValueChange('h'));
-  if (Platform.OS === 'ios') await pressButtons('Done');
-  await pressButtons('Done');
-  expect(getControl('Labor, 1 h × $0.00')).toBeVisible();
 });

@@ -54,6 +54,11 @@ captureTest('editor', async ({ app, page, capture }) => {
   await capture('editor/blank');
   await app.pressButtons('Save and share');
   await capture('editor/errors');
+  await app.fillFields({ Client: 'Lakeside Cafe' });
+  await capture('editor/new-client');
+  await app.pressButtons('Phone, tax ID, address');
+  await capture('editor/client-details');
+  await app.pressButtons('Close');
   await app.pressButtons('Choose a client');
   await capture('editor/client-picker');
   await app.pressButtons('Maple Dental', 'Add item');

@@ -74,7 +74,7 @@ captureTest('backup and restore', async ({ app, page, capture }) => {
   const { bytes } = await app.pressAndDownload('Create backup');
   await capture('backup/confirmation');
   const uploadBackup = (buffer: Buffer) =>
-    app.pressAndUpload('Choose backup file', [{ name: 'backup.json', mimeType: 'application/json', buffer }]);
+    app.pressAndUpload('Choose backup file', [{ name: 'backup.json', buffer }]);
   await page.goto('/restore');
   await app.getControl('Choose backup file').waitFor();
   await capture('backup/restore');

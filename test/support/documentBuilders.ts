@@ -1,22 +1,19 @@
-import type { ItemContent } from '@/domain/document';
-import { createBlankContent } from '@/domain/documentContent';
-import { FIGURES } from '@/domain/documentFilter';
-import type { DocumentInput } from '@/domain/documentInput';
-import { buildDocumentInput } from '@/domain/editorDraft';
-import { createEmptyParty } from '@/domain/party';
-import { getStatusAfterDraft } from '@/domain/status';
+import type { ItemContent } from '@/domain/documents/document';
+import { createBlankContent } from '@/domain/documents/documentContent';
+import type { DocumentInput } from '@/domain/documents/documentInput';
+import { getStatusAfterDraft } from '@/domain/documents/status';
+import { buildDocumentInput } from '@/domain/forms/editorDraft';
+import { createEmptyParty } from '@/domain/parties/party';
 import { getToday } from '@/operations/clock';
 import { changeStatus } from '@/operations/documents/changeStatus';
 import { loadEditorSession } from '@/operations/documents/editorSession';
-import { buildDocumentDetail, getDocument } from '@/operations/documents/readDocument';
 import { recordPayment } from '@/operations/documents/recordPayment';
 import { saveDocument } from '@/operations/documents/saveDocument';
 import { storeImage } from '@/operations/images';
 import type { Services } from '@/operations/services';
-import { getPeriodFigures } from '@/operations/summary';
-import { renderDocumentHtml } from '@/templates/documentHtml';
 
 import { PNG_BASE64 } from './constants';
+import { getDetail } from './documentReaders';
 
 export const VAT = { name: 'VAT', percentThousandths: 20_000 };
 
@@ -92,34 +89,4 @@ export function addPayment(
 
 export function addImage(services: Services) {
   return storeImage(services, PNG_BASE64, 'png');
-}
-
-export function getDetail(services: Services, documentId: string) {
-  return buildDocumentDetail(services, getDocument(services, documentId));
-}
-
-export function listAllDocuments({ repository }: Services) {
-  return repository
-    .listStoredDocuments({ limit: 10_000 })
-    .sort((first, second) => first.createdAt.localeCompare(second.createdAt));
-}
-
-export function extractText(markup: string) {
-  return markup
-    .replace(/<head>.*<\/head>/s, '')
-    .replace(/<\/?(strong|span)[^>]*>/g, '')
-    .replace(/<[^>]+>/g, ' ')
-    .replace(/\s+/g, ' ');
-}
-
-export function getPrintedText(services: Services, documentId: string) {
-  return extractText(renderDocumentHtml(getDetail(services, documentId), new Map()));
-}
-
-export function getFigureAmounts(
-  services: Services,
-  period = { startDate: '2000-01-01', endDate: '2099-12-31' },
-) {
-  const { figures } = getPeriodFigures(services, period)[0]!;
-  return Object.fromEntries(FIGURES.map((figure) => [figure, figures[figure].amountCents]));
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { SAMPLE_BUSINESSES } from '@/dev/sample/sampleBusinesses';
-import type { DocumentContent, PrintableDocument } from '@/domain/document';
-import { createBlankContent } from '@/domain/documentContent';
-import { calculatePaymentState } from '@/domain/documentGroup';
+import type { DocumentContent, PrintableDocument } from '@/domain/documents/document';
+import { createBlankContent } from '@/domain/documents/documentContent';
+import { calculatePaymentState } from '@/domain/documents/documentGroup';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { buildDraftDocument } from '@/operations/documents/documentSteps';
 import type { Services } from '@/operations/services';

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
 import { addCalendarDays } from '@/domain/calendarDate';
-import { DOCUMENT_TYPES, type DocumentStatus, type DocumentType } from '@/domain/document';
-import { createJobDetails } from '@/domain/documentContent';
+import { DOCUMENT_TYPES, type DocumentStatus, type DocumentType } from '@/domain/documents/document';
+import { createJobDetails } from '@/domain/documents/documentContent';
+import { getStatusAfterDraft } from '@/domain/documents/status';
 import { isUnexpectedError } from '@/domain/errors';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { getStatusAfterDraft } from '@/domain/status';
 import { getToday } from '@/operations/clock';
 import { changeStatus, expireQuotes } from '@/operations/documents/changeStatus';
 import { convertToInvoice, duplicateDocument, reissueDocument } from '@/operations/documents/copyDocument';
@@ -16,15 +16,8 @@ import { updateNumbering } from '@/operations/numbering';
 import { updateProfile } from '@/operations/profile';
 import { saveTaxRate } from '@/operations/taxRates';
 
-import {
-  addDraft,
-  addImage,
-  addPayment,
-  buildItem,
-  listAllDocuments,
-  saveEdit,
-  VAT,
-} from './documentBuilders';
+import { addDraft, addImage, addPayment, buildItem, saveEdit, VAT } from './documentBuilders';
+import { listAllDocuments } from './documentReaders';
 import { type TestPhone } from './testPhone';
 
 interface StepValues {

@@ -10,7 +10,7 @@ import {
   type MemoryFiles,
 } from '@/dev/standIns/memoryFileStore';
 import { createSqlJsConnection } from '@/dev/standIns/sqlJsConnection';
-import type { DocumentType } from '@/domain/document';
+import type { DocumentType } from '@/domain/documents/document';
 import type { DeviceLocale } from '@/domain/locale';
 import { openServices } from '@/operations/appData';
 import { updateProfile } from '@/operations/profile';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { sumCents } from '@/domain/money';
-import { createEmptyAddress } from '@/domain/party';
-import { buildPaymentRequest } from '@/domain/paymentRequest';
+import { sumCents } from '@/domain/money/money';
+import { createEmptyAddress } from '@/domain/parties/party';
+import { buildPaymentRequest } from '@/domain/payments/paymentRequest';
 import { DEFAULT_SETTINGS, STYLE_NAMES } from '@/domain/settings';
 import { approveQuote } from '@/operations/documents/signDocument';
 import { updateNumbering } from '@/operations/numbering';
@@ -18,10 +18,9 @@ import {
   addPayment,
   addSentDocument,
   buildItem,
-  getDetail,
-  getPrintedText,
   VAT,
 } from '@/test/support/documentBuilders';
+import { getDetail, getPrintedText } from '@/test/support/documentReaders';
 import { createTestPhone } from '@/test/support/testPhone';
 
 let services: Services;

@@ -1,6 +1,6 @@
 import { parse } from 'papaparse';
 
-import { createEmptyParty } from '@/domain/party';
+import { createEmptyParty } from '@/domain/parties/party';
 import { getMonthPeriod } from '@/domain/period';
 import { convertToInvoice } from '@/operations/documents/copyDocument';
 import { createReportCsv, createReportPdf } from '@/operations/report';
@@ -10,10 +10,10 @@ import {
   addPayment,
   addSentDocument,
   buildItem,
-  extractText,
   VAT,
   type DocumentOverrides,
 } from '@/test/support/documentBuilders';
+import { extractText } from '@/test/support/documentReaders';
 import { createTestPhone } from '@/test/support/testPhone';
 
 async function createCsv(overrides: DocumentOverrides, locale = US_LOCALE) {
