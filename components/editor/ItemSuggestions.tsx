@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 
 import { PriceListRow } from '@/components/items/PriceListRow';
 import { Card } from '@/components/ui/cards/Card';
@@ -7,15 +7,18 @@ import type { PriceListEntry } from '@/domain/priceList';
 import { useDraftMoneyFormat } from '@/hooks/editor/useEditorState';
 import { useItemFormField, useItemFormUpdater } from '@/hooks/editor/useItemForm';
 import { useQuery } from '@/hooks/queries/useQuery';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { listItemSuggestions } from '@/operations/priceList';
 import type { Services } from '@/operations/services';
+
+// Lets the typed character paint before the query runs.
+const SEARCH_DELAY_MS = 60;
 
 /** Offers price list entries for a new item, until one is chosen. */
 export function ItemSuggestions(): ReactElement | null {
   const [isNew] = useItemFormField('isNew');
   const [description] = useItemFormField('description');
-  // The typed character is painted first, and the suggestions follow.
-  const searchText = useDeferredValue(description);
+  const searchText = useDebouncedValue(description, SEARCH_DELAY_MS);
   return isNew ? <SuggestionCard searchText={searchText} /> : null;
 }
 
