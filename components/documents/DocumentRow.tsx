@@ -17,6 +17,8 @@ import { getStatusName } from '@/i18n/statusName';
 import { TYPE_ICONS } from '@/theme/icons';
 import { STATUS_TONES } from '@/theme/tones';
 
+// Below this, the amount moves to its own line.
+const MIN_TITLE_WIDTH = 80;
 const MIN_WIDTH_FOR_TYPE_NAME = 375;
 
 export interface DocumentRowOptions {
@@ -41,7 +43,8 @@ export const DocumentRow = memo(function DocumentRow({
     ? entry.description || terms.types[entry.type]
     : (entry.clientName ?? messages.noClient);
   const name = `${terms.types[entry.type]} ${entry.number}`;
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_TYPE_NAME;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TYPE_NAME;
   const date = formatDate(entry.issueDate, 'short');
   const amountCents = showsBalance ? entry.balanceCents : entry.totalCents;
 
@@ -55,7 +58,12 @@ export const DocumentRow = memo(function DocumentRow({
       <IconTile {...TYPE_ICONS[entry.type]} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap gap-x-3">
-          <Text weight="semibold" numberOfLines={1} className="min-w-20 flex-1">
+          <Text
+            weight="semibold"
+            numberOfLines={1}
+            className="flex-1"
+            style={{ minWidth: MIN_TITLE_WIDTH * fontScale }}
+          >
             {title}
           </Text>
           <Amount amountCents={amountCents} currency={entry.currency} />

@@ -1,5 +1,5 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Amount } from '@/components/ui/Amount';
@@ -30,7 +30,9 @@ interface ItemRowProps {
   onMove: (sourceIndex: number, targetIndex: number) => void;
 }
 
-/** Both text lines are single lines, so every row has the same height at any text size. */
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.4;
+
+/** No text wraps, so every row has the same height at any text size. */
 export const ItemRow = memo(function ItemRow({
   item,
   index,
@@ -44,6 +46,7 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps): ReactElement {
   const messages = useMessages(editorMessages);
   const { formatMoney, formatQuantity, formatPercent } = useFormatter();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
   const [dragOffset, setDragOffset] = useState<number | null>(null);
 
   const dragGesture = useMemo(() => {
@@ -103,7 +106,7 @@ export const ItemRow = memo(function ItemRow({
         role="button"
         aria-label={`${item.description}, ${caption}, ${formatMoney(lineTotalCents, currency)}`}
         onPress={() => onEdit(item)}
-        className="min-h-[61px] flex-1 flex-row items-center gap-3 py-2 pr-3.5 active:opacity-60"
+        className={`min-h-[61px] flex-1 py-2 pr-3.5 active:opacity-60 ${hasLargeText ? '' : 'flex-row items-center gap-3'}`}
       >
         <View className="flex-1">
           <Text weight="semibold" numberOfLines={1}>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui/cards/ListRow';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/context/locale';
 import type { PriceListEntry } from '@/domain/priceList';
 import type { IconName } from '@/theme/icons';
@@ -20,15 +19,10 @@ export function PriceListRow({ entry, icon, onPress }: PriceListRowProps): React
     .join(' / ');
   return (
     <ListRow
-      title={entry.description}
-      maxLineCount={2}
+      title={entry.description.replaceAll('\n', ' ')}
+      maxLineCount={1}
       leading={icon && <Icon name={icon} size={18} color="textMuted" />}
-      trailing={
-        <Text size="label" color="textMuted">
-          {priceText}
-        </Text>
-      }
-      trailingLabel={priceText}
+      value={priceText}
       onPress={onPress}
     />
   );
