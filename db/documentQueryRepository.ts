@@ -25,6 +25,7 @@ const entryColumns = {
   totalCents: documents.totalCents,
   issueDate: documents.issueDate,
   dueDate: documents.dueDate,
+  paidDate: documents.paidDate,
   reissueOf: documents.reissueOf,
   replacedAt: documents.replacedAt,
   createdAt: documents.createdAt,
@@ -69,8 +70,7 @@ export function createDocumentQueryRepository(db: DrizzleDatabase): DocumentQuer
     },
 
     listReportEntries({ startDate, endDate }) {
-      const { paidDate, paymentMethod, taxCents, sourceDocumentNumber, clientSnapshot, summaryDate } =
-        documents;
+      const { paymentMethod, taxCents, sourceDocumentNumber, clientSnapshot, summaryDate } = documents;
       const clientTaxId = sql<string>`${clientSnapshot} ->> 'taxId'`;
       const hasInvoice = sql`exists (
         select 1 from ${documents} as invoice where invoice.documentGroupId = ${documents}.documentGroupId
@@ -84,7 +84,6 @@ export function createDocumentQueryRepository(db: DrizzleDatabase): DocumentQuer
       return db
         .select({
           ...entryColumns,
-          paidDate,
           paymentMethod,
           taxCents,
           sourceDocumentNumber,

@@ -11,10 +11,7 @@ export interface CurrencyFigures {
 export interface ReportEntry
   extends
     DocumentListEntry,
-    Pick<
-      DocumentRecord,
-      'paidDate' | 'paymentMethod' | 'taxCents' | 'balanceAfterCents' | 'sourceDocumentNumber'
-    > {
+    Pick<DocumentRecord, 'paymentMethod' | 'taxCents' | 'balanceAfterCents' | 'sourceDocumentNumber'> {
   clientTaxId: string;
   /** Whether the entry's group has an active invoice. */
   hasInvoice: boolean;

@@ -3,7 +3,7 @@ import { AppError } from '@/domain/errors';
 import { parseInput } from '@/domain/fieldSchemas';
 import { clientFormSchema, type ClientFormValues } from '@/domain/forms/partyForm';
 import { getInternationalDigits } from '@/domain/parties/contactUrls';
-import type { Client, Party } from '@/domain/parties/party';
+import { fillEmptyDetails, type Client, type Party } from '@/domain/parties/party';
 
 import { getTimestamp, getToday } from './clock';
 import { commitChange } from './commitChange';
@@ -40,7 +40,8 @@ export function getClient({ repository }: Services, clientId: string): Client {
 
 /** The stored clients that have the same name, and no different phone number. */
 function listMatchingClients({ repository }: Services, party: Party): Client[] {
-  const getDigits = ({ phone, address }: Party): string => getInternationalDigits(phone, address.country);
+  const getDigits = ({ phone, address }: Party): string =>
+    getInternationalDigits(phone, address.country) || phone.replace(/\D/g, '');
   return repository
     .listClientsNamed(party.name)
     .filter((client) => party.phone === '' || client.phone === '' || getDigits(client) === getDigits(party));
@@ -73,9 +74,7 @@ export function resolveClientId(services: Services, client: Party & { id: string
     );
   }
   if (!match) insertClient(services, client.id, { ...client, notes: '' });
-  else if (match.phone === '' && client.phone !== '') {
-    services.repository.updateClient({ ...match, phone: client.phone });
-  }
+  else services.repository.updateClient({ ...match, ...fillEmptyDetails(match, client) });
   return match?.id ?? client.id;
 }
 

@@ -8,7 +8,7 @@ import { SheetForm } from '@/components/ui/sheets/SheetForm';
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
 import { clientFormSchema, type ClientFormValues } from '@/domain/forms/partyForm';
-import { extractParty, type Party } from '@/domain/parties/party';
+import { fillEmptyDetails, type Party } from '@/domain/parties/party';
 import type { SheetController } from '@/hooks/useSheet';
 import { partyMessages } from '@/i18n/messages/party';
 import { termMessages } from '@/i18n/messages/terms';
@@ -36,7 +36,7 @@ function ClientDetailsForm({ sheet, client, onChange }: ClientDetailsProps): Rea
   const [storedClient] = useState(() => findEditorClient(services, client));
   const form = useForm<ClientFormValues>({
     resolver: zodResolver(clientFormSchema),
-    defaultValues: { ...extractParty(storedClient ?? client), notes: storedClient?.notes ?? '' },
+    defaultValues: { ...fillEmptyDetails(storedClient ?? client, client), notes: storedClient?.notes ?? '' },
   });
 
   function saveDetails(values: ClientFormValues): void {

@@ -39,6 +39,7 @@ export interface DocumentListEntry extends Pick<
   | 'totalCents'
   | 'issueDate'
   | 'dueDate'
+  | 'paidDate'
   | 'reissueOf'
   | 'replacedAt'
   | 'createdAt'

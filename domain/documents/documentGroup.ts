@@ -23,8 +23,12 @@ export function findPayableDocument<Member extends GroupMember>(group: Member[])
   );
 }
 
+function listActiveReceipts<Member extends GroupMember>(group: Member[]): Member[] {
+  return group.filter((member) => member.type === 'receipt' && isActive(member));
+}
+
 export function calculatePaymentState(group: GroupMember[]): PaymentState {
-  const activeReceipts = group.filter((member) => member.type === 'receipt' && isActive(member));
+  const activeReceipts = listActiveReceipts(group);
   const amountPaidCents = sumCents(activeReceipts.map((receipt) => receipt.totalCents));
   const totalCents = findPayableDocument(group)?.totalCents ?? 0;
   return { amountPaidCents, balanceCents: Math.max(0, totalCents - amountPaidCents) };
@@ -69,16 +73,27 @@ export function findTotalChangeError(
   return undefined;
 }
 
-type DatedMember = GroupMember & Pick<DocumentRecord, 'createdAt' | 'reissueOf'>;
+type DatedMember = GroupMember & Pick<DocumentRecord, 'paidDate' | 'createdAt' | 'reissueOf'>;
 
-/** What was owed before `receipt` was first recorded, by today's total and today's active receipts. */
-export function calculateBalanceBefore(receipt: DatedMember, group: DatedMember[]): number {
+/** Orders payments by `paidDate`, and within a day by when they were first recorded, before any reissue. */
+function getPaymentOrderKey(receipt: DatedMember, group: DatedMember[]): string {
   function getFirstRecordedAt({ reissueOf, createdAt }: DatedMember): string {
     const original = group.find((member) => member.id === reissueOf && member.createdAt < createdAt);
     return original ? getFirstRecordedAt(original) : createdAt;
   }
-  const recordedAt = getFirstRecordedAt(receipt);
+  return `${receipt.paidDate} ${getFirstRecordedAt(receipt)}`;
+}
+
+/** What was owed before `receipt` was paid, by the group's current total and active receipts. */
+export function calculateBalanceBefore(receipt: DatedMember, group: DatedMember[]): number {
+  const orderKey = getPaymentOrderKey(receipt, group);
   return calculatePaymentState(
-    group.filter((member) => member.type !== 'receipt' || getFirstRecordedAt(member) < recordedAt),
+    group.filter((member) => member.type !== 'receipt' || getPaymentOrderKey(member, group) < orderKey),
   ).balanceCents;
+}
+
+export function findLastReceipt<Member extends DatedMember>(group: Member[]): Member | undefined {
+  return listActiveReceipts(group)
+    .sort((first, second) => (getPaymentOrderKey(first, group) < getPaymentOrderKey(second, group) ? -1 : 1))
+    .at(-1);
 }

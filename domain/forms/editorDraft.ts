@@ -120,9 +120,16 @@ export function findDraftErrors(draft: EditorDraft, mustBeComplete: boolean): Do
 
 export function hasSamePrintedFields(first: EditorDraft, second: EditorDraft): boolean {
   const buildOtherFields = (draft: EditorDraft): DocumentInput =>
-    buildDocumentInput({ ...draft, items: [], newSignaturePath: null });
+    buildDocumentInput({ ...draft, client: null, items: [], newSignaturePath: null });
+  // A client's other details belong to the client, not to the document.
+  const getClientKey = ({ client }: EditorDraft): string => (client?.name ? client.id + client.name : '');
+  const hasSameClient = getClientKey(first) === getClientKey(second);
   // The items are compared apart, because an unchanged array is then recognized without a copy.
-  return dequal(first.items, second.items) && dequal(buildOtherFields(first), buildOtherFields(second));
+  return (
+    hasSameClient &&
+    dequal(first.items, second.items) &&
+    dequal(buildOtherFields(first), buildOtherFields(second))
+  );
 }
 
 /** Whether the item sheet holds input that is not in the document yet. */

@@ -80,3 +80,15 @@ export function createEmptyParty(country: string): Party {
 export function extractParty({ name, taxId, phone, email, address }: Party): Party {
   return { name, taxId, phone, email, address };
 }
+
+/** Returns `party` with each empty detail taken from `source`. */
+export function fillEmptyDetails(party: Party, source: Party): Party {
+  return {
+    name: party.name,
+    taxId: party.taxId || source.taxId,
+    phone: party.phone || source.phone,
+    email: party.email || source.email,
+    address:
+      isAddressEmpty(party.address) && !isAddressEmpty(source.address) ? source.address : party.address,
+  };
+}

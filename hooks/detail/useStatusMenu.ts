@@ -2,8 +2,7 @@ import { useFormatter, useLocale, useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
 import type { DocumentStatus } from '@/domain/documents/document';
 import { getAvailableActions, listStatusChoices } from '@/domain/documents/documentActions';
-import { findPayableDocument } from '@/domain/documents/documentGroup';
-import { isActive } from '@/domain/documents/status';
+import { findLastReceipt, findPayableDocument } from '@/domain/documents/documentGroup';
 import { commonMessages } from '@/i18n/messages/common';
 import { detailMessages } from '@/i18n/messages/detail';
 import { getStatusName } from '@/i18n/statusName';
@@ -75,7 +74,7 @@ export function useStatusMenu(detail: DocumentDetail, startPayment: () => void):
     onPress: () => setStatus.run(status),
   }));
 
-  const lastReceipt = group.filter((member) => member.type === 'receipt' && isActive(member)).at(-1);
+  const lastReceipt = findLastReceipt(group);
   if (lastReceipt && findPayableDocument(group)?.id === document.id) {
     options.push({
       label: messages.undoPayment,

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useMessages } from '@/context/locale';
 import { useServices } from '@/context/services';
@@ -17,16 +17,12 @@ export function useHomeScreenShortcuts(isEnabled: boolean): void {
       .catch(logError);
   }, [shortcuts, logError, newDocument]);
 
-  const [request, setRequest] = useState<{ type: DocumentType }>();
-  useEffect(() => shortcuts.addListener((type) => setRequest({ type })), [shortcuts]);
+  useEffect(() => (isEnabled ? shortcuts.addListener(openNewDocument) : undefined), [shortcuts, isEnabled]);
+}
 
-  // A screen that is pushed under an open sheet would strand that sheet, so the request waits for it.
-  const canOpenEditor = useDialogStore((state) => state.visibleSheetIds.length === 0) && isEnabled;
-  const handledRequest = useRef(request);
-  useEffect(() => {
-    if (!canOpenEditor || request === handledRequest.current) return;
-    handledRequest.current = request;
-    // A push leaves an editor that is already open, and its unsaved work, below the new one.
-    router.push({ pathname: '/editor', params: request });
-  }, [request, canOpenEditor]);
+function openNewDocument(type: DocumentType): void {
+  // A sheet on a covered screen can no longer be shown or closed, so the shortcut then only opens the app.
+  if (useDialogStore.getState().visibleSheetIds.length > 0) return;
+  // A push leaves an editor that is already open, and its unsaved work, below the new one.
+  router.push({ pathname: '/editor', params: { type } });
 }

@@ -110,9 +110,17 @@ export function reissueDocument(services: Services, documentId: string): string 
     repository.insertDocuments([refreshReceiptBalance(services, original, replacement)]);
 
     // The original is now read-only, so its recovered editor work continues on the replacement.
+    const { issueDate, validUntil, dueDate } = replacement;
     const editorDraft = repository.listEditorDrafts().find(({ id }) => id === original.id);
     if (editorDraft) {
-      repository.saveEditorDraft({ ...editorDraft, id: replacement.id, newSignaturePath: null });
+      repository.saveEditorDraft({
+        ...editorDraft,
+        id: replacement.id,
+        issueDate,
+        validUntil,
+        dueDate,
+        newSignaturePath: null,
+      });
     }
     repository.deleteEditorDraft(original.id);
 

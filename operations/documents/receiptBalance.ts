@@ -15,7 +15,11 @@ export function refreshReceiptBalance(
   const payableDocument = findPayableDocument(group);
   if (!payableDocument) return { ...revised, balanceAfterCents: null };
 
-  const balanceCents = Math.max(0, calculateBalanceBefore(stored, group) - revised.totalCents);
+  const otherMembers = group.filter(({ id }) => id !== stored.id);
+  const balanceCents = Math.max(
+    0,
+    calculateBalanceBefore({ ...stored, paidDate: revised.paidDate }, otherMembers) - revised.totalCents,
+  );
   const { simpleReceipt } = revised;
   return {
     ...revised,

@@ -133,8 +133,11 @@ describe('reissueDocument', () => {
   it('moves recovered editor work to the replacement', () => {
     const documentId = addSentDocument(services);
     services.repository.saveEditorDraft(loadEditorSession(services, { documentId })!.draft);
+    phone.setDate('2027-02-03');
     const replacementId = reissueDocument(services, documentId);
-    expect(services.repository.listEditorDrafts()).toMatchObject([{ id: replacementId }]);
+    expect(services.repository.listEditorDrafts()).toMatchObject([
+      { id: replacementId, issueDate: '2027-02-03' },
+    ]);
   });
 
   it('is not available for a draft', () => {

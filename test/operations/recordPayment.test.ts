@@ -1,3 +1,4 @@
+import { findLastReceipt } from '@/domain/documents/documentGroup';
 import { parsePaymentAmount } from '@/domain/forms/paymentForm';
 import { convertToInvoice, reissueDocument } from '@/operations/documents/copyDocument';
 import { deleteDocument } from '@/operations/documents/deleteDocument';
@@ -113,6 +114,10 @@ describe('after payments of 200 and 300 on an invoice of 500', () => {
     expect(
       getDocument(services, reissueDocument(services, reissueDocument(services, firstId))).balanceAfterCents,
     ).toBe(30_000);
+  });
+
+  it('a reissue of the first receipt does not make it the last payment', () => {
+    expect(findLastReceipt(getDetail(services, reissueDocument(services, firstId)).group)?.id).toBe(lastId);
   });
 
   it('a reissue of the last receipt reflects the delete of the first', () => {

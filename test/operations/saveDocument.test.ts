@@ -66,6 +66,12 @@ describe('a new document', () => {
     );
   });
 
+  it('keeps apart two clients with one name and different phone numbers', () => {
+    for (const phoneNumber of ['555-0101', '555-0102'])
+      addDraft(services, { client: { ...buildInput(services).client!, phone: phoneNumber } });
+    expect(services.repository.countClients()).toBe(2);
+  });
+
   it('may be a draft without a client or a total', () => {
     expect(getDocument(services, addDraft(services, { client: null, priceCents: 0 })).status).toBe('draft');
   });
