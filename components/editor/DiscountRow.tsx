@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AmountRow } from '@/components/ui/cards/AmountRow';
@@ -57,12 +57,7 @@ export function DiscountRow({ totals: { subtotalCents, discountCents } }: { tota
       {isExpanded && (
         <View className="px-3.5 pb-3.5">
           <FieldRow valueLength="long">
-            <SelectField
-              label={messages.discountType}
-              options={listOptions(DISCOUNT_TYPES, messages.discountTypes)}
-              value={discountType}
-              onChange={setDiscountType}
-            />
+            <DiscountTypeField />
             <NumberField
               autoFocus={discountText === ''}
               label={`${terms.discount} (${isPercent ? '%' : currency})`}
@@ -78,3 +73,16 @@ export function DiscountRow({ totals: { subtotalCents, discountCents } }: { tota
     </>
   );
 }
+
+const DiscountTypeField = memo(function DiscountTypeField(): ReactElement {
+  const messages = useMessages(editorMessages);
+  const [discountType, setDiscountType] = useDraftField('discountType');
+  return (
+    <SelectField
+      label={messages.discountType}
+      options={listOptions(DISCOUNT_TYPES, messages.discountTypes)}
+      value={discountType}
+      onChange={setDiscountType}
+    />
+  );
+});

@@ -19,11 +19,7 @@ import { hasDraftStatus, selectSignatureWarning } from '@/store/editorStore';
 
 export function EditorFooter({ onSave }: { onSave: (option: SaveOption) => void }): ReactElement {
   const common = useMessages(commonMessages);
-  const terms = useMessages(termMessages);
   const messages = useMessages(editorMessages);
-  const { formatMoney } = useFormatter();
-  const [currency] = useDraftField('currency');
-  const { totalCents } = useEditorState((state) => state.totals);
   const isDraft = useEditorState(hasDraftStatus);
   // A simple receipt shows this error at its amount field.
   const errorCode = useEditorState(({ draft, errors }) => (draft.isSimpleReceipt ? undefined : errors.total));
@@ -50,19 +46,29 @@ export function EditorFooter({ onSave }: { onSave: (option: SaveOption) => void 
           {warning}
         </Caption>
       )}
-      <View
-        accessible
-        aria-label={`${terms.total}, ${formatMoney(totalCents, currency)}`}
-        className="flex-row flex-wrap items-center justify-between gap-x-3"
-      >
-        <Text weight="semibold">{terms.total}</Text>
-        <Amount size="largeAmount" weight="bold" amountCents={totalCents} currency={currency} />
-      </View>
+      <LiveTotal />
       <FieldError errorCode={errorCode} />
       <View className="flex-row gap-2">
         <Button isWide icon="share-outline" label={messages.saveAndShare} onPress={() => onSave('share')} />
         <IconButton isFilled icon="chevron-up" label={messages.saveOptions} onPress={showSaveOptions} />
       </View>
     </>
+  );
+}
+
+function LiveTotal(): ReactElement {
+  const terms = useMessages(termMessages);
+  const { formatMoney } = useFormatter();
+  const [currency] = useDraftField('currency');
+  const { totalCents } = useEditorState((state) => state.totals);
+  return (
+    <View
+      accessible
+      aria-label={`${terms.total}, ${formatMoney(totalCents, currency)}`}
+      className="flex-row flex-wrap items-center justify-between gap-x-3"
+    >
+      <Text weight="semibold">{terms.total}</Text>
+      <Amount size="largeAmount" weight="bold" amountCents={totalCents} currency={currency} />
+    </View>
   );
 }

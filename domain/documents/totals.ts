@@ -64,6 +64,8 @@ function calculateDiscount({ discountType, discountValue }: PricedContent, subto
 }
 
 function calculateTaxLines({ items, pricesIncludeTax }: PricedContent, discountCents: number): TaxLine[] {
+  if (items.every((item) => item.taxRate === null)) return [];
+
   // Untaxed items form a group too, because they take their share of the discount.
   const groups: { taxRate: TaxRate | null; subtotalCents: number }[] = [];
   for (const item of items) {
