@@ -84,6 +84,8 @@ export function createDocumentRepository(
   return {
     findDocument: (id) => loadItemsAndPhotos(recordById.all({ id }))[0],
 
+    hasDocuments: () => db.select({ id: documents.id }).from(documents).limit(1).get() !== undefined,
+
     hasDocument(documentId) {
       return (
         db.select({ id: documents.id }).from(documents).where(eq(documents.id, documentId)).get() !==

@@ -88,7 +88,7 @@ CREATE UNIQUE INDEX `Document_number` ON `Document` (`number`,`type`);--> statem
 CREATE UNIQUE INDEX `Document_uncancelled_invoice` ON `Document` (`documentGroupId`) WHERE type = 'invoice' and status <> 'cancelled';--> statement-breakpoint
 CREATE INDEX `Document_by_date` ON `Document` (`issueDate`,`createdAt`,`id`,`clientId`,`searchText`);--> statement-breakpoint
 CREATE INDEX `Document_by_type` ON `Document` (`type`,`issueDate`,`createdAt`,`id`,`clientId`,`searchText`);--> statement-breakpoint
-CREATE INDEX `Document_by_status` ON `Document` (`status`,`issueDate`,`createdAt`,`id`,`type`,`replacedAt`,`clientId`,`searchText`);--> statement-breakpoint
+CREATE INDEX `Document_by_status` ON `Document` (`status`,`issueDate`,`createdAt`,`id`,`type`,`replacedAt`,`clientId`,`searchText`,`currency`,`totalCents`,`dueDate`,`validUntil`,`documentGroupId`);--> statement-breakpoint
 CREATE INDEX `Document_by_client` ON `Document` (`clientId`,`issueDate`,`createdAt`,`id`);--> statement-breakpoint
 CREATE INDEX `Document_by_group` ON `Document` (`documentGroupId`,`status`,`replacedAt`,`totalCents`);--> statement-breakpoint
 CREATE INDEX `Document_by_summary_date` ON `Document` (`type`,`summaryDate`,`currency`,`status`,`replacedAt`,`totalCents`);--> statement-breakpoint

@@ -24,6 +24,7 @@ type DocumentStateChange = Partial<
 
 export interface DocumentRepository {
   findDocument(documentId: string): StoredDocument | undefined;
+  hasDocuments(): boolean;
   hasDocument(documentId: string): boolean;
   /** In id order, for a backup. */
   listStoredDocuments(page: PageRequest<StoredDocument>): StoredDocument[];

@@ -79,6 +79,14 @@ export const documents = sqliteTable(
     const listOrder = [table.issueDate, table.createdAt, table.id] as const;
     // With these in the index, a search scans no table rows.
     const searchColumns = [table.clientId, table.searchText] as const;
+    // Likewise for the banner's sums and for quote expiry.
+    const bannerColumns = [
+      table.currency,
+      table.totalCents,
+      table.dueDate,
+      table.validUntil,
+      table.documentGroupId,
+    ] as const;
     return [
       uniqueIndex('Document_number').on(table.number, table.type),
       uniqueIndex('Document_uncancelled_invoice')
@@ -92,6 +100,7 @@ export const documents = sqliteTable(
         table.type,
         table.replacedAt,
         ...searchColumns,
+        ...bannerColumns,
       ),
       index('Document_by_client').on(table.clientId, ...listOrder),
       index('Document_by_group').on(table.documentGroupId, table.status, table.replacedAt, table.totalCents),

@@ -45,11 +45,17 @@ export function findInputErrors(input: DocumentInput): DocumentErrors {
     const field = DOCUMENT_FIELDS.find((name) => name === path[0]);
     if (field && isErrorCode(message)) errors[field] ??= message;
   }
-  if (input.paidDate !== null && input.paidDate > input.issueDate) errors.paidDate = 'paidDateTooLate';
-  return { ...findContentErrors(input), ...errors };
+  return { ...findCrossFieldErrors(input), ...errors };
 }
 
-/** The rules that span several fields. */
+/** findContentErrors, plus a rule for input only: a reissue keeps `paidDate` and may precede it. */
+export function findCrossFieldErrors(content: DocumentContent): DocumentErrors {
+  const errors = findContentErrors(content);
+  if (content.paidDate !== null && content.paidDate > content.issueDate) errors.paidDate = 'paidDateTooLate';
+  return errors;
+}
+
+/** The rules that span several fields and hold for every stored document. */
 export function findContentErrors(content: DocumentContent): DocumentErrors {
   const { issueDate, validUntil, dueDate, jobDetails } = content;
   const { subtotalCents, discountCents, totalCents } = calculateDocumentTotals(content);

@@ -4,7 +4,6 @@ import { calculatePaymentState } from '@/domain/documents/documentGroup';
 import { AppError } from '@/domain/errors';
 
 import { getClient } from '../clients';
-import { getToday } from '../clock';
 import type { Services } from '../services';
 import { getCurrentPresentation } from '../settings';
 
@@ -38,6 +37,6 @@ export function buildDocumentDetail(services: Services, document: StoredDocument
   };
 }
 
-export function hasAnyDocument(services: Services): boolean {
-  return services.repository.listDocuments({}, getToday(services), { limit: 1 }).length > 0;
+export function hasAnyDocument({ repository }: Services): boolean {
+  return repository.hasDocuments();
 }

@@ -6,7 +6,7 @@ import { findTotalChangeError } from '@/domain/documents/documentGroup';
 import {
   documentInputSchema,
   findCompletenessErrors,
-  findInputErrors,
+  findCrossFieldErrors,
   type DocumentInput,
 } from '@/domain/documents/documentInput';
 import { AppError } from '@/domain/errors';
@@ -32,8 +32,8 @@ import { refreshReceiptBalance } from './receiptBalance';
 /** Creates the document as a draft, or edits the stored one that has `input.id`. */
 export function saveDocument(services: Services, uncheckedInput: DocumentInput): void {
   const { repository } = services;
-  assertNoErrors(findInputErrors(uncheckedInput));
   const input = parseInput(documentInputSchema, uncheckedInput);
+  assertNoErrors(findCrossFieldErrors(input));
   const storedDocument = repository.findDocument(input.id);
 
   commitChange(services, () => {
