@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { SettingsRepository } from '@/operations/repository';
 
@@ -7,13 +7,22 @@ import { businessProfiles, numberingSettings, settings, usedSeries } from './sch
 import { requireRow } from './sqlHelpers';
 
 export function createSettingsRepository(db: DrizzleDatabase): SettingsRepository {
+  const profileQuery = db.select().from(businessProfiles).prepare();
+  const settingsQuery = db.select().from(settings).prepare();
+  const numberingByType = db
+    .select()
+    .from(numberingSettings)
+    .where(eq(numberingSettings.type, sql.placeholder('type')))
+    .prepare();
+  const usedSeriesQuery = db.select().from(usedSeries).orderBy(usedSeries.type, usedSeries.prefix).prepare();
+
   return {
     hasProfile() {
       return db.select({ id: businessProfiles.id }).from(businessProfiles).get() !== undefined;
     },
 
     getProfile() {
-      return requireRow(db.select().from(businessProfiles).get(), 'BusinessProfile');
+      return requireRow(profileQuery.get(), 'BusinessProfile');
     },
 
     saveProfile(profile) {
@@ -24,7 +33,7 @@ export function createSettingsRepository(db: DrizzleDatabase): SettingsRepositor
     },
 
     getSettings() {
-      return requireRow(db.select().from(settings).get(), 'Settings').value;
+      return requireRow(settingsQuery.get(), 'Settings').value;
     },
 
     saveSettings(value) {
@@ -35,10 +44,7 @@ export function createSettingsRepository(db: DrizzleDatabase): SettingsRepositor
     },
 
     getNumberingSetting(type) {
-      return requireRow(
-        db.select().from(numberingSettings).where(eq(numberingSettings.type, type)).get(),
-        'NumberingSetting',
-      );
+      return requireRow(numberingByType.get({ type }), 'NumberingSetting');
     },
 
     saveNumberingSetting(setting) {
@@ -49,7 +55,7 @@ export function createSettingsRepository(db: DrizzleDatabase): SettingsRepositor
     },
 
     listUsedSeries() {
-      return db.select().from(usedSeries).orderBy(usedSeries.type, usedSeries.prefix).all();
+      return usedSeriesQuery.all();
     },
 
     saveUsedSeries(series) {

@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+
 import type { CurrencySum } from '@/domain/documents/documentFilter';
 import { AppError } from '@/domain/errors';
 import { parseInput } from '@/domain/fieldSchemas';
@@ -73,9 +75,13 @@ export function resolveClientId(services: Services, client: Party & { id: string
       `${otherMatches.length + 1} clients have the name of client ${client.id}`,
     );
   }
-  if (!match) insertClient(services, client.id, { ...client, notes: '' });
-  else services.repository.updateClient({ ...match, ...fillEmptyDetails(match, client) });
-  return match?.id ?? client.id;
+  if (!match) {
+    insertClient(services, client.id, { ...client, notes: '' });
+    return client.id;
+  }
+  const completedClient = { ...match, ...fillEmptyDetails(match, client) };
+  if (!dequal(completedClient, match)) services.repository.updateClient(completedClient);
+  return match.id;
 }
 
 function insertClient(services: Services, clientId: string, values: ClientFormValues): void {
