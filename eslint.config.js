@@ -47,7 +47,6 @@ module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'drizzle', 'android', 'ios', 'test-results', '**/expo-env.d.ts'] },
   expoConfig,
   {
-    settings: { 'import/external-module-folders': [`${__dirname}/node_modules`] },
     rules: {
       curly: ['error', 'multi-line'],
       'import/no-restricted-paths': ['error', { zones: importZones }],
@@ -55,7 +54,11 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          // Because of dev/package.json, packages imported there would count as internal.
+          pathGroups: [
+            { pattern: '@/**', group: 'internal' },
+            { pattern: '[a-z]*{,/**}', group: 'external' },
+          ],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

@@ -1,10 +1,9 @@
 import './preview.css';
 
-import { registerRootComponent } from 'expo';
-import { Suspense, use, type ReactElement } from 'react';
-
 import { AppRoot } from '@/components/root/AppRoot';
 import type { PlatformServices } from '@/operations/services';
+import { registerRootComponent } from 'expo';
+import { Suspense, use, type ReactElement } from 'react';
 
 import { injectPreviewFault } from './previewFaults';
 import { loadSampleData } from './sample/loadSampleData';

@@ -1,5 +1,3 @@
-import { subDays } from 'date-fns/subDays';
-
 import { createBlankContent } from '@/domain/documents/documentContent';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { openServices } from '@/operations/appData';
@@ -16,6 +14,7 @@ import { isOnboardingDone, updateProfile } from '@/operations/profile';
 import type { PlatformServices, Services } from '@/operations/services';
 import { updateSettings } from '@/operations/settings';
 import { saveTaxRate } from '@/operations/taxRates';
+import { subDays } from 'date-fns/subDays';
 
 import { rasterizeSvg } from '../standIns/browserImages';
 

@@ -1,9 +1,8 @@
-import { get, set } from 'idb-keyval';
-import initSqlJs from 'sql.js';
-
 import type { SqliteConnection } from '@/db/connection';
 import { openRepository } from '@/db/openRepository';
 import type { PlatformServices } from '@/operations/services';
+import { get, set } from 'idb-keyval';
+import initSqlJs from 'sql.js';
 
 import { downloadFile } from './browserFileDialogs';
 import { createMemoryFileStore, type MemoryFiles } from './memoryFileStore';

@@ -1,10 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-
 import type { DatePickerProps, HtmlViewProps, PlatformViews } from '@/context/platformViews';
 import { usePalette } from '@/context/theme';
 import { PAGE_WIDTH_PIXELS } from '@/domain/pageGeometry';
 import { FONT_FAMILIES } from '@/theme/typography';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { rasterizeSvg } from './browserImages';
 

@@ -1,6 +1,5 @@
-import type { Database as SqlJsDatabase } from 'sql.js';
-
 import type { SqliteConnection, SqlValue } from '@/db/connection';
+import type { Database as SqlJsDatabase } from 'sql.js';
 
 export function createSqlJsConnection(database: SqlJsDatabase): SqliteConnection {
   return {

@@ -35,10 +35,11 @@ export function useEditorRecovery(): void {
       clearTimeout(timer);
       const state = store.getState();
       // The editor is closing without a save or a discard, as after a render error. The commit makes Documents offer the work.
-      if (!state.isClosed)
+      if (!state.isClosed) {
         runAndLogError(services, () =>
           services.repository.runTransaction(() => autosaveEditorDraft(services, state)),
         );
+      }
       unsubscribeFromStore();
       unsubscribeFromAppState();
     };

@@ -67,8 +67,9 @@ describe('a new document', () => {
   });
 
   it('keeps apart two clients with one name and different phone numbers', () => {
-    for (const phoneNumber of ['555-0101', '555-0102'])
+    for (const phoneNumber of ['555-0101', '555-0102']) {
       addDraft(services, { client: { ...buildInput(services).client!, phone: phoneNumber } });
+    }
     expect(services.repository.countClients()).toBe(2);
   });
 
